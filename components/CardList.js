@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { PAGE_MARGIN } from '../constants/layout';
+import CardSlice from './CardSlice';
+import SectionHeader from './SectionHeader';
+
+const isHeader = (item) => item?.sectionHeader !== undefined;
+const getItemType = (item) => (isHeader(item) ? 'header' : 'row');
+const getItemKey = (item) => item.id;
+// FlashList's default would leave a row that is added at the top off-screen.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+/**
+ * A virtualized card of `renderRow(item)`. Items need an `id`. An item with `sectionHeader` (the
+ * props of SectionHeader) starts a new card. Other props go to FlashList.
+ */
+export default function CardList({ items, renderRow, ...props }) {
+  const isEdge = (index) => index < 0 || index >= items.length || isHeader(items[index]);
+  const renderItem = ({ item, index }) =>
+    isHeader(item) ? (
+      <SectionHeader {...item.sectionHeader} />
+    ) : (
+      <CardSlice isFirst={isEdge(index - 1)} isLast={isEdge(index + 1)}>
+        {renderRow(item)}
+      </CardSlice>
+    );
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: PAGE_MARGIN } });

@@ -1,0 +1,45 @@
+import { COLORS, TONES } from '../constants/colors';
+import { useServices } from '../hooks/useServices';
+import Icon from './Icon';
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../constants/layout';
+import Touchable from './Touchable';
+
+const APPEARANCES = {
+  todo: { icon: 'ellipse-outline', color: COLORS.icon, checked: false },
+  doing: { icon: 'contrast', color: TONES.blue.solid, checked: 'mixed' },
+  done: { icon: 'checkmark-circle', color: TONES.green.solid, checked: true },
+};
+
+/** The round tick of a task or list item. `status` is 'todo', 'doing' or 'done'. */
+export default function CheckButton({ status, label, disabled, onPress }) {
+  const { haptics } = useServices().device;
+  const { icon, color, checked } = APPEARANCES[status];
+
+  function handlePress() {
+    haptics.confirm();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      disabled={disabled}
+      style={styles.button}
+      onPress={handlePress}
+    >
+      <Icon name={icon} size={27} style={{ color }} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,19 @@
+import { Component } from 'react';
+import RecoveryScreen from './RecoveryScreen';
+
+export default class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

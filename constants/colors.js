@@ -1,0 +1,53 @@
+export const COLORS = {
+  navy: '#0F1B2D',
+  onNavy: '#FFFFFF',
+  onNavyMuted: '#B6C0CF',
+  onNavyAccent: '#93C5FD',
+  primary: '#2D3A4B',
+  primaryPressed: '#1E2A38',
+  accent: '#2563EB',
+  selectedRow: '#EEF4FF',
+  success: '#15803D',
+  successPressed: '#166534',
+  danger: '#B91C1C',
+  dangerSurface: '#FEF2F2',
+  dangerBorder: '#FECACA',
+  warning: '#854D0E',
+  warningSurface: '#FFFBEB',
+  warningBorder: '#FCD34D',
+  amber: '#EAB308',
+  title: '#0F172A',
+  body: '#1E293B',
+  secondary: '#475569',
+  muted: '#64748B',
+  icon: '#94A3B8',
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  pressed: '#F1F5F9',
+  border: '#E2E8F0',
+  divider: '#EEF0F3',
+  inputBorder: '#CBD5E1',
+  blueprint: '#B4CCF7',
+  black: '#000000',
+  scrim: 'rgba(15, 23, 42, 0.6)',
+  transparent: 'transparent',
+};
+
+/** Text-on-fill pairs for badges, icon tiles and avatars, with a solid for pins, dots and bars. */
+export const TONES = {
+  blue: { text: '#1D4ED8', fill: '#DBEAFE', solid: '#2563EB' },
+  purple: { text: '#7E22CE', fill: '#F3E8FF', solid: '#A855F7' },
+  green: { text: '#166534', fill: '#DCFCE7', solid: '#16A34A' },
+  orange: { text: '#9A3412', fill: '#FFEDD5', solid: '#F97316' },
+  grey: { text: '#475569', fill: '#F1F5F9', solid: '#64748B' },
+  yellow: { text: '#854D0E', fill: '#FEF9C3', solid: '#EAB308' },
+  red: { text: '#B91C1C', fill: '#FEE2E2', solid: '#DC2626' },
+};
+
+export const STAGE_TONES = {
+  quoting: 'blue',
+  planning: 'purple',
+  execution: 'green',
+  completion: 'orange',
+  closed: 'grey',
+};

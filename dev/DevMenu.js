@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export default function DevMenu() {
+  return null;
+}

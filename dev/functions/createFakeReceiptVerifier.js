@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createFakeReceiptVerifier() {
+  return {};
+}
+
+module.exports = { createFakeReceiptVerifier };

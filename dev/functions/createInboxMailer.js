@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createInboxMailer() {
+  return {};
+}
+
+module.exports = { createInboxMailer };

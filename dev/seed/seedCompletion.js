@@ -1,0 +1,2 @@
+// UNIMPLEMENTED
+export function seedCompletion() {}

@@ -1,0 +1,20 @@
+import { selectCompany, selectRecords } from './records/selectors';
+import { isProjectActive } from './stages';
+
+export const FREE_PLAN_LIMITS = { activeProjectCount: 3, collaboratorCount: 1 };
+
+export function hasProPlan(company, now = Date.now()) {
+  return company.plan === 'pro' && (company.planExpiresAt === null || company.planExpiresAt > now);
+}
+
+export function selectActiveProjectCount(state) {
+  return selectRecords(state, 'projects').filter(isProjectActive).length;
+}
+
+/** Whether one more project may be created, reopened or restored. */
+export function selectCanActivateProject(state) {
+  return (
+    hasProPlan(selectCompany(state)) ||
+    selectActiveProjectCount(state) < FREE_PLAN_LIMITS.activeProjectCount
+  );
+}

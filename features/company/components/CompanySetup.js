@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import FormTextField from '../../../components/forms/FormTextField';
+import SubmitButton from '../../../components/forms/SubmitButton';
+import Notice from '../../../components/Notice';
+import { createFormSchema } from '../../../domain/createFormSchema';
+import { personName } from '../../../domain/fields';
+import { getRegionDefaults } from '../../../domain/regions';
+import { useUser } from '../../../hooks/useRecords';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../hooks/useSession';
+import { useIsOffline } from '../../../hooks/useSyncStatus';
+import AccountScreen from '../../accounts/components/AccountScreen';
+import SignOutButton from '../../syncStatus/components/SignOutButton';
+import { createCompany } from '../services/companyCommands';
+import CompanyFields, { COMPANY_FIELD_NAMES } from './CompanyFields';
+import LogoField from './LogoField';
+
+const SCHEMA = createFormSchema('companies', COMPANY_FIELD_NAMES).extend({
+  ownerName: personName,
+  logo: z.any(),
+});
+
+export default function CompanySetup() {
+  const workspace = useWorkspace();
+  const { backend, device } = workspace.services;
+  const user = useUser();
+  const isOffline = useIsOffline();
+  const [ownerName] = useState(() => user?.name ?? backend.auth.getDisplayName());
+  const form = useSchemaForm({
+    schema: SCHEMA,
+    defaultValues: {
+      ownerName,
+      name: '',
+      trades: [],
+      taxRatePct: null,
+      logo: null,
+      ...getRegionDefaults(device.locale),
+    },
+    onSubmit: (values) => createCompany(workspace, values),
+  });
+  return (
+    <AccountScreen title="Your company" subtitle="You can change any of this later.">
+      {!ownerName && (
+        <FormTextField
+          form={form}
+          name="ownerName"
+          label="Your name"
+          kind="name"
+          autoComplete="name"
+          nextName="name"
+        />
+      )}
+      <CompanyFields form={form} />
+      <LogoField form={form} />
+      {isOffline && (
+        <Notice
+          kind="warning"
+          icon="cloud-offline-outline"
+          message="This step needs a connection."
+        />
+      )}
+      <SubmitButton form={form} label="Create company" variant="primary" />
+      <SignOutButton />
+    </AccountScreen>
+  );
+}

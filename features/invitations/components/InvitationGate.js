@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export default function InvitationGate({ children }) {
+  return children;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export default function SignOutButton() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export default function TimerWatcher() {
+  return null;
+}

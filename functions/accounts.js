@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createAccountFunctions() {
+  return {};
+}
+
+module.exports = { createAccountFunctions };

@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createBillingFunctions() {
+  return {};
+}
+
+module.exports = { createBillingFunctions };

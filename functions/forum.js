@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createForumFunctions() {
+  return {};
+}
+
+module.exports = { createForumFunctions };

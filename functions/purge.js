@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createPurgeFunctions() {
+  return {};
+}
+
+module.exports = { createPurgeFunctions };

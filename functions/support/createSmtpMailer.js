@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createSmtpMailer() {
+  return {};
+}
+
+module.exports = { createSmtpMailer };

@@ -1,0 +1,6 @@
+// UNIMPLEMENTED
+function createTeamFunctions() {
+  return {};
+}
+
+module.exports = { createTeamFunctions };

@@ -1,0 +1,3 @@
+import ProjectScreen from '../../screens/ProjectScreen';
+
+export const memberRoutes = { Project: ProjectScreen };

@@ -1,0 +1,36 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium, requirePrerequisites } = require('./scripts/support/prerequisites');
+
+requirePrerequisites(['chromium']);
+
+const port = Number(process.env.PREVIEW_PORT);
+
+module.exports = defineConfig({
+  timeout: 300000,
+  expect: { timeout: 30000 },
+  workers: 1,
+  reporter: 'list',
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e', testMatch: '*.spec.js' },
+    { name: 'screenshots', testDir: 'tests/screenshots', testMatch: '*.scene.js' },
+  ],
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    locale: 'en-GB',
+    actionTimeout: 30000,
+    navigationTimeout: 240000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--disable-background-networking'],
+    },
+  },
+  webServer: {
+    command: `expo start dev --port ${port}`,
+    port,
+    timeout: 180000,
+    env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  },
+});

@@ -1,0 +1,3 @@
+match /forumPosts/{postId} {
+  allow read: if isUser(resource.data.authorId);
+}

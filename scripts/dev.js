@@ -1,0 +1,16 @@
+const fs = require('node:fs');
+const { runWithEmulators } = require('./support/runWithEmulators');
+
+// Phones keep their own copy of the data, so the emulators must keep theirs between runs.
+const DATA_DIRECTORY = '.dev-data';
+
+const isLan = process.argv.includes('--lan');
+const importArguments = fs.existsSync(DATA_DIRECTORY) ? ['--import', DATA_DIRECTORY] : [];
+
+runWithEmulators(`node scripts/seed.js && expo start dev --go ${isLan ? '--lan' : '--localhost'}`, {
+  host: isLan ? '0.0.0.0' : undefined,
+  usesConfiguredPorts: true,
+  firebaseArguments: [...importArguments, `--export-on-exit=${DATA_DIRECTORY}`],
+  onMail: ({ to, subject, text }) =>
+    console.log(`Mail to ${to}: ${subject}`, text.match(/\S+:\/\/\S+/)?.[0] ?? ''),
+}).then(process.exit);

@@ -1,0 +1,4 @@
+// UNIMPLEMENTED
+export function createDeviceGeocoder() {
+  return {};
+}

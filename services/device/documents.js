@@ -1,0 +1,14 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+export const documents = {
+  /** Resolves to `[{ uri, name, mime, size }]`, empty when cancelled. */
+  async pickDocuments() {
+    const { assets } = await getDocumentAsync({ multiple: true });
+    return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
+      uri,
+      name,
+      mime: mimeType ?? 'application/octet-stream',
+      size,
+    }));
+  },
+};

@@ -1,0 +1,25 @@
+import { initializeApp } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { initializeFirestore, memoryLocalCache } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+export const createPhonePersistence = (asyncStorage) => getReactNativePersistence(asyncStorage);
+
+/** Initializes the Firebase SDK. `appName` separates several clients in one process. */
+export function createFirebaseHandles({
+  options,
+  persistence,
+  forcesLongPolling = false,
+  appName,
+}) {
+  const app = initializeApp(options, appName);
+  return {
+    app,
+    auth: initializeAuth(app, { persistence }),
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache(),
+      ...(forcesLongPolling && { experimentalForceLongPolling: true }),
+    }),
+    functions: getFunctions(app),
+  };
+}

@@ -1,0 +1,78 @@
+// A partition is stored as chunks. A chunk is `{ [collection]: { [id]: record } }`.
+
+// Small enough that an edit rewrites little, and far below Android's 2 MB row limit.
+const MAX_CHUNK_LENGTH = 40000;
+
+/** Merges `chunks` into one table per collection. A later chunk wins a duplicate id. */
+export function mergeChunks(chunks) {
+  if (chunks.length === 1) return { ...chunks[0] };
+  const tables = {};
+  for (const chunk of chunks) {
+    for (const collection in chunk) {
+      tables[collection] = Object.assign(tables[collection] ?? {}, chunk[collection]);
+    }
+  }
+  return tables;
+}
+
+function packRecords(chunk) {
+  const packed = [{}];
+  let length = 0;
+  for (const [collection, table] of Object.entries(chunk)) {
+    for (const [id, record] of Object.entries(table)) {
+      const recordLength = JSON.stringify(record).length + id.length + 4;
+      if (length > 0 && length + recordLength > MAX_CHUNK_LENGTH) {
+        packed.push({});
+        length = 0;
+      }
+      (packed[packed.length - 1][collection] ??= {})[id] = record;
+      length += recordLength;
+    }
+  }
+  return packed;
+}
+
+/**
+ * Applies `updates` (`{ collection, id, record }`; no `record` removes) without mutating `chunks`.
+ * Returns the new chunks and the `[index, jsonText]` pairs to write. `appended` must be written
+ * before `rewritten`, because a record that overflows its chunk moves to an appended one.
+ */
+export function updateChunks(chunks, updates) {
+  const nextChunks = chunks.length > 0 ? [...chunks] : [{}];
+  const dirtyIndexes = new Set();
+
+  function getWritableTable(index, collection) {
+    if (!dirtyIndexes.has(index)) nextChunks[index] = { ...nextChunks[index] };
+    dirtyIndexes.add(index);
+    const chunk = nextChunks[index];
+    if (chunk[collection] === chunks[index]?.[collection])
+      chunk[collection] = { ...chunk[collection] };
+    return chunk[collection];
+  }
+
+  for (const { collection, id, record } of updates) {
+    // An interrupted move leaves a record in two chunks. Only the last copy is kept.
+    const indexes = [];
+    nextChunks.forEach((chunk, index) => chunk[collection]?.[id] && indexes.push(index));
+    if (record) getWritableTable(indexes.pop() ?? nextChunks.length - 1, collection)[id] = record;
+    for (const index of indexes) delete getWritableTable(index, collection)[id];
+  }
+
+  const appended = [];
+  const rewritten = [];
+  for (const index of dirtyIndexes) {
+    const text = JSON.stringify(nextChunks[index]);
+    if (text.length <= MAX_CHUNK_LENGTH) {
+      rewritten.push([index, text]);
+      continue;
+    }
+    const [remainder, ...overflowChunks] = packRecords(nextChunks[index]);
+    nextChunks[index] = remainder;
+    rewritten.push([index, JSON.stringify(remainder)]);
+    for (const chunk of overflowChunks) {
+      appended.push([nextChunks.length, JSON.stringify(chunk)]);
+      nextChunks.push(chunk);
+    }
+  }
+  return { chunks: nextChunks, appended, rewritten };
+}

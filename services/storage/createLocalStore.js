@@ -1,0 +1,166 @@
+import { createStore } from 'zustand/vanilla';
+import { COMPANY_PARTITION, getPartitionId } from '../../domain/collections';
+import { applyPatch } from '../../domain/records/mergeRecord';
+import { selectRecords, selectTable, selectUser } from '../../domain/records/selectors';
+import { isProjectActive } from '../../domain/stages';
+import { createTaskQueue } from '../../utils/createTaskQueue';
+import { createOutbox } from './createOutbox';
+import { createPatches } from './createPatches';
+import { createRecordCache } from './createRecordCache';
+import { indexSyncStates, resolveRecords, updateView } from './recordView';
+
+const listPatches = (entries) => entries.flatMap((entry) => entry.patches);
+
+/**
+ * Opens one user's records from `storage`, without the network. The result is a zustand store of
+ * `{ uid, partitions, outbox, syncStates, recoveryCount }` with the methods below.
+ */
+export async function createLocalStore({ storage, uid, getTime = Date.now }) {
+  const view = createStore(() => ({
+    uid,
+    partitions: {},
+    outbox: [],
+    syncStates: {},
+    recoveryCount: 0,
+  }));
+  const storedKeys = await storage.listKeys();
+  const outbox = await createOutbox({ storage, storedKeys });
+  const cache = await createRecordCache({
+    storage,
+    storedKeys,
+    onUnreadable: () => view.setState((state) => ({ recoveryCount: state.recoveryCount + 1 })),
+  });
+  // Separate queues keep a user's save from waiting behind a large download.
+  const enqueueCacheTask = createTaskQueue();
+  const enqueueCommand = createTaskQueue();
+
+  const getCompanyId = () => cache.getTables(COMPANY_PARTITION).users?.[uid]?.companyId ?? null;
+
+  /** Recomputes the view of `references`, after resetting `partitionIds` to their cached tables. */
+  function publish({ references = [], partitionIds = [] }) {
+    const entries = outbox.getEntries();
+    const state = view.getState();
+    const partitions = partitionIds.length > 0 ? { ...state.partitions } : state.partitions;
+    for (const id of partitionIds) partitions[id] = cache.getTables(id);
+    const resetPatches = listPatches(entries).filter((patch) =>
+      partitionIds.includes(patch.partitionId),
+    );
+    const updates = resolveRecords({
+      references: [...references, ...resetPatches].filter(
+        ({ partitionId }) => partitionId in partitions,
+      ),
+      cache,
+      entries,
+      companyId: getCompanyId(),
+    });
+    view.setState({
+      partitions: updateView(partitions, updates),
+      outbox: entries,
+      syncStates: entries === state.outbox ? state.syncStates : indexSyncStates(entries),
+    });
+  }
+
+  const listUnloadedIds = (ids) =>
+    [...new Set(ids)].filter((id) => !(id in view.getState().partitions));
+
+  /** Makes the children of the given projects readable through the selectors. */
+  async function loadProjects(partitionIds) {
+    if (listUnloadedIds(partitionIds).length === 0) return;
+    await enqueueCacheTask(async () => {
+      await cache.loadPartitions(partitionIds);
+      publish({ partitionIds: listUnloadedIds(partitionIds) });
+    });
+  }
+
+  function loadActiveProjects() {
+    const activeProjects = selectRecords(view.getState(), 'projects').filter(isProjectActive);
+    return loadProjects([
+      ...activeProjects.map((project) => project.id),
+      ...cache.listLaunchPartitionIds(),
+      ...listPatches(outbox.getEntries()).map((patch) => patch.partitionId),
+    ]);
+  }
+
+  /**
+   * Saves `{ label, changes }` as one outbox entry, then shows it. `label` describes it to the user
+   * in Sync status. Pass a function of the state when the command depends on the current records.
+   */
+  function commit(commandOrFactory) {
+    return enqueueCommand(async () => {
+      const command =
+        typeof commandOrFactory === 'function'
+          ? commandOrFactory(view.getState())
+          : commandOrFactory;
+      await loadProjects(
+        command.changes.map(({ collection, id, projectId }) =>
+          collection === 'projects' ? id : getPartitionId(collection, projectId),
+        ),
+      );
+      const createdAt = getTime();
+      const patches = createPatches(view.getState(), command.changes, createdAt);
+      if (patches.length === 0) return command;
+      const companyId = selectUser(view.getState())?.companyId ?? null;
+      await outbox.appendEntry({ label: command.label, createdAt, companyId, patches });
+      publish({ references: patches });
+      return command;
+    });
+  }
+
+  /** Runs `task(cache, publish)` with exclusive access to the cache. For the sync engine. */
+  const updateCache = (task) => enqueueCacheTask(() => task(cache, publish));
+
+  /** Moves entries that the server accepted into the cache, then out of the outbox. */
+  function confirmEntries(entries) {
+    return enqueueCacheTask(async () => {
+      const patches = listPatches(entries);
+      const updates = new Map();
+      for (const patch of patches) {
+        const { partitionId, collection, id, path } = patch;
+        const stored = updates.get(path)?.record ?? cache.getTables(partitionId)[collection]?.[id];
+        const record = applyPatch(stored, patch);
+        if (record === stored) continue;
+        // The listener delivers the real server time; 0 marks the record as confirmed until then.
+        updates.set(path, {
+          partitionId,
+          collection,
+          id,
+          record: { serverUpdatedAt: 0, ...record },
+        });
+      }
+      await cache.saveRecords([...updates.values()]);
+      await outbox.removeEntries(entries);
+      publish({ references: patches });
+    });
+  }
+
+  async function setEntryFailure(entry, failure) {
+    await outbox.setFailure(entry, failure);
+    publish({});
+  }
+
+  async function discardEntries(entries) {
+    await outbox.removeEntries(entries);
+    publish({ references: listPatches(entries) });
+  }
+
+  await loadProjects([COMPANY_PARTITION]);
+  await loadActiveProjects();
+
+  return {
+    getState: view.getState,
+    getInitialState: view.getInitialState,
+    subscribe: view.subscribe,
+    commit,
+    loadProjects,
+    loadActiveProjects,
+    loadAllProjects: () => loadProjects(Object.keys(selectTable(view.getState(), 'projects'))),
+    updateCache,
+    confirmEntries,
+    setEntryFailure,
+    discardEntries,
+    getCursors: cache.getCursors,
+    /** The server's version of a record in a loaded partition, without unsent edits. */
+    getConfirmedRecord: ({ partitionId, collection, id }) =>
+      cache.getTables(partitionId)?.[collection]?.[id],
+  };
+}
