@@ -1,4 +1,5 @@
-// UNIMPLEMENTED
+import JobMap from '../features/map/components/JobMap';
+
 export default function MapScreen() {
-  return null;
+  return <JobMap />;
 }
