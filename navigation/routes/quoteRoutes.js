@@ -1,1 +1,3 @@
-export const memberRoutes = {};
+import DocumentPreviewScreen from '../../screens/DocumentPreviewScreen';
+
+export const ownerRoutes = { DocumentPreview: DocumentPreviewScreen };

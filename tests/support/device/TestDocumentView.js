@@ -1,4 +1,6 @@
-// UNIMPLEMENTED
-export default function TestDocumentView() {
-  return null;
+import { View } from 'react-native';
+
+// Read the document with `screen.getByTestId('document-view').props.html`.
+export default function TestDocumentView({ html, label }) {
+  return <View testID="document-view" aria-label={label} html={html} />;
 }
