@@ -2,6 +2,7 @@ import { withOfflineSwitch } from './devSettings';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeMediaStore } from './fakeMediaStore';
+import { fakePlatformSignIn } from './fakePlatformSignIn';
 
 const CONFIG = {
   termsUrl: 'https://example.com/terms',
@@ -25,6 +26,6 @@ export function createDevServices({ backend, asyncStorage, device, settings, get
     billing: createFakeBilling({ settings, asyncStorage }),
     geocoder: createFakeGeocoder({ settings }),
     crashReporter: consoleCrashReporter,
-    platformSignIn: [],
+    platformSignIn: fakePlatformSignIn,
   };
 }

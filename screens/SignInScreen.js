@@ -1,6 +1,7 @@
 import Notice from '../components/Notice';
 import AccountLink from '../features/accounts/components/AccountLink';
 import AccountScreen from '../features/accounts/components/AccountScreen';
+import PlatformSignInButtons from '../features/accounts/components/PlatformSignInButtons';
 import SignInForm from '../features/accounts/components/SignInForm';
 import { useSessionState } from '../hooks/useSession';
 
@@ -12,6 +13,7 @@ export default function SignInScreen({ navigation }) {
         <Notice message="You were signed out. Your work is safe on this phone and will sync when you sign in again." />
       )}
       <SignInForm onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })} />
+      <PlatformSignInButtons />
       <AccountLink
         prompt="New here?"
         label="Create an account"

@@ -6,6 +6,7 @@ import {
   signOut,
   updateProfile,
 } from 'firebase/auth';
+import { createPlatformAuth } from './createPlatformAuth';
 import { withAuthMessages } from './withAuthMessages';
 
 function toAccount(user) {
@@ -39,6 +40,7 @@ export function createAuthClient(auth) {
     ...withAuthMessages({
       signIn: ({ email, password }) => signInWithEmailAndPassword(auth, email, password),
       signUp,
+      ...createPlatformAuth(auth),
       sendPasswordReset,
       signOut: () => signOut(auth),
       getIdToken: async () => auth.currentUser?.getIdToken(),

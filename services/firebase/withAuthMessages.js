@@ -9,6 +9,9 @@ const MESSAGES = {
   'auth/user-not-found': WRONG_CREDENTIALS,
   'auth/invalid-email': 'Enter an email address like name@example.com.',
   'auth/email-already-in-use': 'That email already has an account. Sign in instead.',
+  'auth/account-exists-with-different-credential':
+    'That email already has an account. Sign in the way you did the first time.',
+  'auth/user-mismatch': 'That’s a different account. Choose the one you use for Setout.',
   'auth/weak-password': 'Choose a longer password.',
   'auth/user-disabled': 'This account has been switched off.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes and try again.',
