@@ -1,0 +1,27 @@
+import { createRecord, updateRecord } from '../../../domain/records/changes';
+import { selectRecord } from '../../../domain/records/selectors';
+
+export function addMaterial({ store }, project, { name, qty, unit }) {
+  return store.commit({
+    label: `Add material “${name}”`,
+    changes: [createRecord('materialItems', { projectId: project.id, name, qty, unit })],
+  });
+}
+
+export function updateMaterial({ store }, material, fields) {
+  return store.commit({
+    label: `Edit material “${material.name}”`,
+    changes: [updateRecord('materialItems', material, fields)],
+  });
+}
+
+export function togglePurchased({ store }, material) {
+  return store.commit((state) => {
+    const current = selectRecord(state, 'materialItems', material.id, material.projectId);
+    const purchased = !(current ?? material).purchased;
+    return {
+      label: `Mark “${material.name}” as ${purchased ? 'bought' : 'still to buy'}`,
+      changes: [updateRecord('materialItems', material, { purchased })],
+    };
+  });
+}

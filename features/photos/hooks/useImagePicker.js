@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+import MenuSheet from '../../../components/sheets/MenuSheet';
+import PermissionSheet from '../../../components/sheets/PermissionSheet';
+import { useCommand } from '../../../hooks/useCommand';
+import { pickImages } from '../services/imagePicking';
+
+/**
+ * Gets images from the camera or the library, and calls `onPick({ uris })` unless there are none.
+ * Render `sheet`: it is the menu that `chooseSource` opens, or a denied permission's explanation.
+ */
+export function useImagePicker({ title, allowsMultiple = false, photoProjectId, onPick }) {
+  const pick = useCommand(pickImages);
+  const isPicking = useRef(false);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [deniedPermission, setDeniedPermission] = useState(null);
+
+  async function openSource(source) {
+    // A second tap can arrive before the system picker covers the button.
+    if (isPicking.current) return;
+    isPicking.current = true;
+    const { value: result } = await pick({ source, allowsMultiple, photoProjectId });
+    isPicking.current = false;
+    if (result?.deniedPermission) setDeniedPermission(result.deniedPermission);
+    if (result?.uris.length > 0) await onPick(result);
+  }
+
+  const openCamera = () => openSource('camera');
+  const openLibrary = () => openSource('library');
+  const actions = [
+    { label: 'Take a photo', icon: 'camera-outline', onPress: openCamera },
+    { label: 'Choose from library', icon: 'images-outline', onPress: openLibrary },
+  ];
+  const sheet = (
+    <>
+      {isChoosing && (
+        <MenuSheet title={title} actions={actions} onClose={() => setIsChoosing(false)} />
+      )}
+      {deniedPermission && (
+        <PermissionSheet permission={deniedPermission} onClose={() => setDeniedPermission(null)} />
+      )}
+    </>
+  );
+  return { chooseSource: () => setIsChoosing(true), openCamera, openLibrary, sheet };
+}
