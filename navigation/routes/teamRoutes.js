@@ -1,1 +1,3 @@
-export const memberRoutes = {};
+import SettingsScreen from '../../screens/SettingsScreen';
+
+export const memberRoutes = { Settings: SettingsScreen };

@@ -1,2 +1,7 @@
-// UNIMPLEMENTED
-export const unavailableBilling = {};
+/** The Billing of a build without a store adapter. docs/billing.md has the contract. */
+export const unavailableBilling = {
+  getOffer: async () => null,
+  getPlan: async () => ({ plan: 'free' }),
+  purchase: async () => ({ status: 'unavailable' }),
+  restore: async () => ({ status: 'unavailable' }),
+};

@@ -1,0 +1,102 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import TextButton from '../../../components/TextButton';
+import { useContactActions } from '../../../hooks/useContactActions';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useWorkspace } from '../../../hooks/useSession';
+import { useIsOffline } from '../../../hooks/useSyncStatus';
+import { useToast } from '../../../hooks/useToast';
+import { purchasePro, restorePro } from '../services/planCommands';
+import ProBenefits from './ProBenefits';
+
+const STATUS_MESSAGES = {
+  pending: 'The store is waiting for this payment to be approved. Pro switches on once it is.',
+  cancelled: 'Purchase cancelled. You haven’t been charged.',
+  notFound: 'The store account on this phone has no Pro subscription to restore.',
+  unavailable: 'Purchases aren’t available in this version of Setout.',
+};
+
+function PurchaseControls({ offer, onUpgraded }) {
+  const workspace = useWorkspace();
+  const describeError = useErrorMessage();
+  const showToast = useToast();
+  const request = useMutation({
+    mutationFn: (command) =>
+      command(workspace).catch((error) => Promise.reject(new Error(describeError(error)))),
+    onSuccess(status) {
+      if (status !== 'purchased') return;
+      showToast({ message: 'You’re on Setout Pro' });
+      onUpgraded?.();
+    },
+  });
+  const isRestoring = request.isPending && request.variables === restorePro;
+  const statusMessage = STATUS_MESSAGES[request.data];
+  return (
+    <>
+      {statusMessage && <Notice message={statusMessage} />}
+      {request.isError && <Notice kind="error" message={request.error.message} />}
+      <Button
+        label="Subscribe to Pro"
+        isBusy={request.isPending && !isRestoring}
+        disabled={isRestoring}
+        onPress={() => request.mutate(purchasePro)}
+      />
+      <Text variant="caption" align="center">
+        {`Renews at ${offer.price} a ${offer.period} until you cancel in your store account. Cancelling deletes nothing.`}
+      </Text>
+      <TextButton
+        label={isRestoring ? 'Restoring…' : 'Restore purchases'}
+        disabled={request.isPending}
+        onPress={() => request.mutate(restorePro)}
+      />
+    </>
+  );
+}
+
+function OfferState({ offerQuery, onUpgraded }) {
+  const { config } = useWorkspace().services;
+  const { startEmail } = useContactActions();
+  const isOffline = useIsOffline();
+  if (offerQuery.data === null) {
+    return (
+      <Notice
+        message={`${STATUS_MESSAGES.unavailable} Email ${config.supportEmail} to ask for Pro.`}
+        action={{ label: 'Email us', onPress: () => startEmail(config.supportEmail) }}
+      />
+    );
+  }
+  if (isOffline) {
+    return (
+      <Notice kind="warning" icon="cloud-offline-outline" message="Upgrading needs a connection." />
+    );
+  }
+  if (offerQuery.data) return <PurchaseControls offer={offerQuery.data} onUpgraded={onUpgraded} />;
+  if (offerQuery.isFetching) return <Button label="Getting the price…" isBusy />;
+  return (
+    <Notice
+      kind="error"
+      message="Couldn’t get the price from the store."
+      action={{ label: 'Retry', onPress: offerQuery.refetch }}
+    />
+  );
+}
+
+/** What Pro gives and costs, and the way to buy or restore it. */
+export default function ProOffer({ onUpgraded }) {
+  const { billing, config } = useWorkspace().services;
+  const { openUrl } = useContactActions();
+  const offerQuery = useQuery({ queryKey: ['proOffer'], queryFn: () => billing.getOffer() });
+  return (
+    <>
+      <ProBenefits offer={offerQuery.data} />
+      <OfferState offerQuery={offerQuery} onUpgraded={onUpgraded} />
+      <Row gap="xl" justify="center">
+        <TextButton label="Terms" color="muted" onPress={() => openUrl(config.termsUrl)} />
+        <TextButton label="Privacy" color="muted" onPress={() => openUrl(config.privacyUrl)} />
+      </Row>
+    </>
+  );
+}
