@@ -5,7 +5,7 @@ import { createPhonePersistence } from '../services/firebase/createFirebaseHandl
 
 export function createPlatform() {
   // Expo Go brings its own map key.
-  const device = createPhoneDevice({ hasMap: true });
+  const device = createPhoneDevice({ hasAndroidMapKey: true });
   // The fake MediaStore returns file URIs, which the native downloader does not accept.
   const download = (url, path) =>
     url.startsWith('file:') ? device.files.importFile(url, path) : device.files.download(url, path);

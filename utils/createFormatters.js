@@ -5,6 +5,7 @@ const DATE_STYLES = {
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
+  weekdayNarrow: { weekday: 'narrow' },
   weekdayShort: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayLong: { weekday: 'long', day: 'numeric', month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { backButton } from './backButton';
 import { connectivity } from './connectivity';
 import DatePicker from './DatePicker';
@@ -15,12 +16,12 @@ import { sharing } from './sharing';
 import SignaturePad from './SignaturePad';
 
 /** Everything that the app asks of the phone. */
-export function createPhoneDevice({ hasMap }) {
+export function createPhoneDevice({ hasAndroidMapKey }) {
   return {
     DatePicker,
     DocumentView,
     // Android crashes when a map mounts without an API key.
-    MapView: hasMap ? MapView : null,
+    MapView: Platform.OS === 'ios' || hasAndroidMapKey ? MapView : null,
     SignaturePad,
     backButton,
     connectivity,
