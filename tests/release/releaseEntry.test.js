@@ -1,0 +1,29 @@
+import { render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { RELEASE_ENVIRONMENT } from '../support/releaseEnvironment';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('../support/createMemoryStorage').createMemoryStorage(),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-maps', () => ({}));
+jest.mock('react-native-webview', () => ({}));
+// Jest loads Firebase's Node build, which lacks the phone's persistence.
+jest.mock('firebase/auth', () => {
+  const nodeAuth = jest.requireActual('firebase/auth');
+  return { ...nodeAuth, getReactNativePersistence: () => nodeAuth.inMemoryPersistence };
+});
+
+test('with only the required variables, the release entry opens Sign in with no provider button', async () => {
+  Object.assign(process.env, RELEASE_ENVIRONMENT);
+  require('../../index');
+  const [Root] = registerRootComponent.mock.lastCall;
+
+  render(<Root />);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Continue with/)).toBeNull();
+});
