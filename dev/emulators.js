@@ -23,7 +23,13 @@ export function connectToEmulators({
   connectAuthEmulator(handles.auth, `http://${host}:${EMULATOR_PORTS.auth}`, {
     disableWarnings: true,
   });
-  connectFirestoreEmulator(handles.firestore, host, firestorePort);
+
   connectFunctionsEmulator(handles.functions, host, EMULATOR_PORTS.functions);
-  return handles;
+  function createFirestore() {
+    const firestore = handles.createFirestore();
+    connectFirestoreEmulator(firestore, host, firestorePort);
+    return firestore;
+  }
+
+  return { ...handles, createFirestore };
 }

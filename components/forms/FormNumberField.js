@@ -8,14 +8,21 @@ import FormTextField from './FormTextField';
  * The form value is a number, null when empty, or the raw text when it is not a number. The field
  * shows the parsed value once it loses focus.
  */
-export default function FormNumberField({ form, name, ...props }) {
+export default function FormNumberField({
+  form,
+  name,
+  parseText = parseNumberInput,
+  maxFractionDigits = 10,
+  ...props
+}) {
   const { languageTag, formatNumber } = useFormatters();
   const { value, onChange } = useController({ control: form.control, name }).field;
   const [draft, setDraft] = useState(null);
-  const formattedText = typeof value === 'number' ? formatNumber(value, 10) : (value ?? '');
+  const formattedText =
+    typeof value === 'number' ? formatNumber(value, maxFractionDigits) : (value ?? '');
 
   function handleChangeText(text) {
-    const nextValue = text.trim() === '' ? null : (parseNumberInput(text, languageTag) ?? text);
+    const nextValue = text.trim() === '' ? null : (parseText(text, languageTag) ?? text);
     setDraft({ text, value: nextValue });
     onChange(nextValue);
   }

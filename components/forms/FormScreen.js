@@ -9,7 +9,14 @@ import DiscardSheet from '../sheets/DiscardSheet';
 import SubmitButton from './SubmitButton';
 
 /** A long `useSchemaForm` form. Leaving it with changes asks first, except from its `onSubmit`. */
-export default function FormScreen({ form, title, submitLabel, submitVariant, children }) {
+export default function FormScreen({
+  form,
+  title,
+  submitLabel,
+  submitVariant,
+  isScrollEnabled = true,
+  children,
+}) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
@@ -21,7 +28,9 @@ export default function FormScreen({ form, title, submitLabel, submitVariant, ch
 
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <ScrollContent gap="lg">{children}</ScrollContent>
+      <ScrollContent gap="lg" scrollEnabled={isScrollEnabled}>
+        {children}
+      </ScrollContent>
       <Footer>
         <SubmitButton form={form} label={submitLabel} variant={submitVariant} />
       </Footer>

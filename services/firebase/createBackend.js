@@ -6,13 +6,21 @@ import { createInviteClient } from './createInviteClient';
 import { createRemote } from './createRemote';
 
 /** Everything that the app asks of Firebase, free of SDK types. */
-export function createBackend({ auth, firestore, functions }) {
-  return {
+export function createBackend({ auth, functions, createFirestore }) {
+  const backend = {
     auth: createAuthClient(auth),
     account: createAccountClient(auth),
-    remote: createRemote(firestore),
-    invites: createInviteClient({ auth, firestore }),
-    community: createCommunityClient(firestore),
     callFunction: createFunctionCaller(functions),
   };
+
+  // The sync engine replaces an instance that has failed for good, and these clients follow it.
+  function openFirestore() {
+    const firestore = createFirestore();
+    backend.invites = createInviteClient({ auth, firestore });
+    backend.community = createCommunityClient(firestore);
+    return firestore;
+  }
+
+  backend.remote = createRemote(openFirestore(), openFirestore);
+  return backend;
 }

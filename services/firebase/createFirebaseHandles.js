@@ -16,10 +16,12 @@ export function createFirebaseHandles({
   return {
     app,
     auth: initializeAuth(app, { persistence }),
-    firestore: initializeFirestore(app, {
-      localCache: memoryLocalCache(),
-      ...(forcesLongPolling && { experimentalForceLongPolling: true }),
-    }),
     functions: getFunctions(app),
+    /** Call once, and again only after terminating the previous instance. */
+    createFirestore: () =>
+      initializeFirestore(app, {
+        localCache: memoryLocalCache(),
+        ...(forcesLongPolling && { experimentalForceLongPolling: true }),
+      }),
   };
 }

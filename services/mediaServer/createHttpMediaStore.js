@@ -8,7 +8,7 @@ function checkStatus(status) {
   throw Object.assign(new Error(`Media server answered ${status}`), { code });
 }
 
-/** The MediaStore of media-server/. `uploadFile(uri, url, headers)` streams a PUT and resolves to its status. */
+/** The MediaStore of media-server/. `uploadFile(uri, url, { headers, signal })` streams a PUT and resolves to its status. */
 export function createHttpMediaStore({ serverUrl, getIdToken, uploadFile }) {
   const baseUrl = serverUrl.replace(/\/$/, '');
   const getHeaders = async () => ({ Authorization: `Bearer ${await getIdToken()}` });
@@ -27,8 +27,10 @@ export function createHttpMediaStore({ serverUrl, getIdToken, uploadFile }) {
   }
 
   return {
-    put: async (key, { uri }) =>
-      checkStatus(await uploadFile(uri, `${baseUrl}/media/${key}`, await getHeaders())),
+    put: async (key, { uri, signal }) =>
+      checkStatus(
+        await uploadFile(uri, `${baseUrl}/media/${key}`, { headers: await getHeaders(), signal }),
+      ),
 
     async getUrl(key) {
       const response = await sendRequest('GET', `/links/${key}`);

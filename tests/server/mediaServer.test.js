@@ -65,8 +65,8 @@ async function connectPhone(role) {
   const { services } = await createEmulatorClient({ account: accounts[role] });
   const { files } = services.device;
   const { getIdToken } = services.backend.auth;
-  const uploadFile = async (uri, url, headers) =>
-    (await fetch(url, { method: 'PUT', headers, body: files.contents.get(uri) })).status;
+  const uploadFile = async (uri, url, options) =>
+    (await fetch(url, { method: 'PUT', ...options, body: files.contents.get(uri) })).status;
   files.download = async (url, filePath) =>
     files.importFile(await files.writeTemporaryFile('download', await readUrl(url)), filePath);
   const mediaStore = createHttpMediaStore({ serverUrl, getIdToken, uploadFile });
