@@ -254,8 +254,25 @@ service cloud.firestore {
     // Prices are private to the owner.
 
     match /companies/{companyId}/quotes/{id} {
+      function hasSnapshotUnlessDraft() {
+        let data = request.resource.data;
+        return data.status == 'draft'
+          ? data.sentSnapshot == null && data.sentAt == null
+          : data.sentSnapshot != null && data.sentAt != null;
+      }
+
+      // What the client received is frozen until the quote returns to draft. The draft's own fields and
+      // lines stay writable, so a late edit from an offline device is not refused; nothing shows it.
+      function keepsSentContent() {
+        let frozenKeys = request.resource.data.status == 'draft' ? ['number'] : ['number', 'sentAt', 'sentSnapshot'];
+        return resource == null || resource.data.status == 'draft' || !getChangedKeys().hasAny(frozenKeys);
+      }
+
       allow read: if isCompanyOwner(companyId);
-      allow create, update: if canManageProjectChild(companyId) && isValidQuotesWrite(getChangedKeys());
+      allow create, update: if canManageProjectChild(companyId)
+        && isValidQuotesWrite(getChangedKeys())
+        && hasSnapshotUnlessDraft()
+        && keepsSentContent();
     }
 
     match /companies/{companyId}/quoteLines/{id} {
@@ -489,14 +506,15 @@ service cloud.firestore {
 
     function isValidPriceBookItemsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', [], ['deleted', 'kind', 'description', 'unit', 'unitPrice', 'lastUsedAt'], ['deletion', 'description', 'price', 'usage'])
+      return hasValidEnvelope(changedKeys, 'ownerId', [], ['deleted', 'kind', 'description', 'searchText', 'unit', 'unitPrice', 'lastUsedAt'], ['deletion', 'description', 'price', 'usage'])
         && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'description', ['kind', 'description'])
+        && isGroupCurrent(changedKeys, 'description', ['kind', 'description', 'searchText'])
         && isGroupCurrent(changedKeys, 'price', ['unit', 'unitPrice'])
         && isGroupCurrent(changedKeys, 'usage', ['lastUsedAt'])
         && data.deleted is bool
         && data.kind in ['service', 'material']
         && isText(data.description, 1, 300)
+        && isText(data.searchText, 0, 1200)
         && isText(data.unit, 0, 20)
         && data.unitPrice is number && data.unitPrice >= 0 && data.unitPrice <= 1000000000
         && data.lastUsedAt is int && data.lastUsedAt >= 0;
@@ -533,7 +551,7 @@ service cloud.firestore {
 
     function isValidQuoteLinesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'quoteId'], ['deleted', 'kind', 'description', 'qty', 'unit', 'unitPrice', 'position'], ['deletion', 'description', 'quantity', 'price', 'order'])
+      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'quoteId', 'originId'], ['deleted', 'kind', 'description', 'qty', 'unit', 'unitPrice', 'position'], ['deletion', 'description', 'quantity', 'price', 'order'])
         && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
         && isGroupCurrent(changedKeys, 'description', ['kind', 'description'])
         && isGroupCurrent(changedKeys, 'quantity', ['qty', 'unit'])
@@ -541,6 +559,7 @@ service cloud.firestore {
         && isGroupCurrent(changedKeys, 'order', ['position'])
         && isText(data.projectId, 1, 200)
         && isText(data.quoteId, 1, 200)
+        && isText(data.originId, 1, 200)
         && data.deleted is bool
         && data.kind in ['service', 'material']
         && isText(data.description, 1, 300)

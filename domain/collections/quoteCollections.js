@@ -34,7 +34,8 @@ export const quotes = defineCollection({
 export const quoteLines = defineCollection({
   readers: 'owner',
   isProjectChild: true,
-  fixedFields: { projectId: field.recordId, quoteId: field.recordId },
+  // A line keeps its `originId` through revisions.
+  fixedFields: { projectId: field.recordId, quoteId: field.recordId, originId: field.recordId },
   groups: {
     description: { kind: lineKind, description: lineDescription },
     quantity: { qty: field.quantity, unit: lineUnit },
@@ -53,7 +54,8 @@ export const quoteNumbers = defineCollection({
 export const priceBookItems = defineCollection({
   readers: 'owner',
   groups: {
-    description: { kind: lineKind, description: lineDescription },
+    // `searchText` is the normalized description, stored so that a search normalizes only its query.
+    description: { kind: lineKind, description: lineDescription, searchText: z.string().max(1200) },
     price: { unit: lineUnit, unitPrice: field.price },
     usage: { lastUsedAt: field.epochMilliseconds.default(0) },
   },

@@ -1,0 +1,67 @@
+import {
+  createClaimChange,
+  createDeviceCode,
+  selectIssuedNumber,
+} from '../../../domain/quoteNumbers';
+import { selectSnapshot } from '../../../domain/quoteSnapshot';
+import { updateRecord } from '../../../domain/records/changes';
+import { pickFields } from '../../../utils/collections';
+import { getCurrentDate } from '../../../utils/dates';
+import { UserError } from '../../../utils/UserError';
+import { shareDocument } from '../../documents/services/documentCommands';
+import { createQuoteDocument } from './createQuoteDocument';
+import { requireOpenProject, requireQuote } from './preconditions';
+import { returnQuoteToDraft } from './statusCommands';
+
+const DEVICE_CODE_KEY = 'quoteDeviceCode';
+
+async function loadDeviceCode({ storage, store }) {
+  const storedCode = await storage.readValue(DEVICE_CODE_KEY);
+  if (typeof storedCode === 'string') return storedCode;
+  const code = createDeviceCode(store.getState());
+  await storage.writeValue(DEVICE_CODE_KEY, code);
+  return code;
+}
+
+function assertSendable({ lines, validUntil, issueDate }) {
+  if (lines.length === 0) throw new UserError('Add at least one line before sending.');
+  if (validUntil < issueDate) {
+    throw new UserError('The valid-until date has passed. Choose a new one before sending.');
+  }
+}
+
+/** Fixes the number and the content of a draft. Resolves to the sent quote. */
+async function issueQuote(workspace, reference) {
+  const deviceCode = await loadDeviceCode(workspace);
+  const { sentQuote } = await workspace.store.commit((state) => {
+    requireOpenProject(state, reference.projectId);
+    const quote = requireQuote(state, reference, ['draft']);
+    const sentSnapshot = selectSnapshot(state, quote, getCurrentDate());
+    assertSendable(sentSnapshot);
+    const fields = {
+      number: selectIssuedNumber(state, quote, deviceCode),
+      status: 'sent',
+      sentAt: Date.now(),
+      sentSnapshot,
+      ...pickFields(sentSnapshot, ['subtotal', 'tax', 'total']),
+    };
+    const nextQuote = { ...quote, ...fields };
+    return {
+      sentQuote: nextQuote,
+      label: `Send ${fields.number}`,
+      changes: [updateRecord('quotes', quote, fields), createClaimChange(nextQuote)],
+    };
+  });
+  return sentQuote;
+}
+
+/** Marks a draft Sent and shares its PDF. If the share sheet cannot open, it stays a draft. */
+export async function sendQuote(workspace, reference) {
+  const quote = await issueQuote(workspace, reference);
+  try {
+    await shareDocument(workspace, await createQuoteDocument(workspace, quote));
+  } catch (error) {
+    await returnQuoteToDraft(workspace, quote);
+    throw error;
+  }
+}
