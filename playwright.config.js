@@ -9,7 +9,7 @@ module.exports = defineConfig({
   timeout: 300000,
   expect: { timeout: 30000 },
   workers: 1,
-  reporter: 'list',
+  reporter: [['list'], ['./tests/support/browser/screenshotIndexReporter.js']],
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testDir: 'tests/screenshots', testMatch: '*.scene.js' },

@@ -10,6 +10,7 @@ export default function MediaImage({
   uploadState,
   label = '',
   contentFit = 'cover',
+  allowDownscaling = true,
   style,
 }) {
   const { uri, isLoading } = useMediaUri(storageKey, uploadState);
@@ -21,6 +22,7 @@ export default function MediaImage({
           recyclingKey={storageKey}
           accessibilityLabel={label}
           contentFit={contentFit}
+          allowDownscaling={allowDownscaling}
           style={StyleSheet.absoluteFill}
         />
       ) : (
