@@ -11,3 +11,8 @@ export function isPermitExpiring(permit, currentDate) {
   const dayCount = countDaysToExpiry(permit, currentDate);
   return dayCount !== null && dayCount >= 0 && dayCount <= WARNING_DAY_COUNT;
 }
+
+export function isPermitExpired(permit, currentDate) {
+  const dayCount = countDaysToExpiry(permit, currentDate);
+  return dayCount !== null && dayCount < 0;
+}

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import Notice from '../../../components/Notice';
+import { SPACING } from '../../../constants/layout';
+import { useCommand } from '../../../hooks/useCommand';
+import { useMediaUri, useUploadState } from '../../../hooks/useMedia';
+
+const retryUpload = ({ media }, storageKey) => media.retryUpload(storageKey);
+
+/** Explains an image that failed to upload, or that is not on this phone. */
+export default function FloorplanImageNotice({ floorplan }) {
+  const { storageKey, uploadState } = floorplan;
+  const hasFailed = useUploadState(floorplan) === 'failed';
+  const { uri, isLoading } = useMediaUri(storageKey, uploadState);
+  const retry = useCommand(retryUpload);
+  if (hasFailed) {
+    return (
+      <Notice
+        kind="error"
+        message="This floorplan didn’t upload, so only this phone has it."
+        action={{ label: 'Retry', onPress: () => retry(storageKey) }}
+        style={styles.notice}
+      />
+    );
+  }
+  if (uri || isLoading) return null;
+  const message =
+    uploadState === 'uploaded'
+      ? 'The drawing isn’t on this phone yet. Open it again when you have a connection.'
+      : 'The drawing will appear once the phone that added it has uploaded it.';
+  return <Notice icon="cloud-offline-outline" message={message} style={styles.notice} />;
+}
+
+const styles = StyleSheet.create({ notice: { margin: SPACING.sm } });
