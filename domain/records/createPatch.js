@@ -48,6 +48,19 @@ function buildPartialRecord({ collection, fields }, existing, now) {
 }
 
 /**
+ * Two devices can create the same fixed id offline. A group that only holds defaults gets timestamp
+ * 0, so that it never overwrites what the other device entered.
+ */
+function buildCreatedRecord({ collection, id, fields }, { uid, now }) {
+  const record = buildRecord(collection, { ...fields, id }, { uid, now });
+  for (const [group, fieldNames] of Object.entries(COLLECTIONS[collection].fieldNamesByGroup)) {
+    if (fieldNames.every((name) => fields[name] === undefined))
+      record.fieldGroupUpdatedAt[group] = 0;
+  }
+  return record;
+}
+
+/**
  * Turns a change into `{ isCreate, record }`: a whole new record, or only the changed field groups
  * of `existing`. Returns null when nothing changes.
  */
@@ -57,6 +70,5 @@ export function createPatch(change, existing, { uid, now }) {
     return record && { isCreate: false, record };
   }
   if (change.type === 'update') throw new UserError('This is no longer available to edit.');
-  const record = buildRecord(change.collection, { ...change.fields, id: change.id }, { uid, now });
-  return { isCreate: true, record };
+  return { isCreate: true, record: buildCreatedRecord(change, { uid, now }) };
 }

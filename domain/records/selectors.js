@@ -42,7 +42,7 @@ export function selectIsPartitionLoaded(state, partitionId = COMPANY_PARTITION) 
 
 /** 'pending' or 'failed' while the record has an outbox entry, otherwise undefined. */
 export function selectSyncState(state, collection, id) {
-  return state.syncStates[getRecordKey(collection, id)];
+  return state.syncStates.get(getRecordKey(collection, id));
 }
 
 export function selectUser(state) {

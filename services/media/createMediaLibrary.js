@@ -1,85 +1,82 @@
 import { getMediaProjectId } from '../../domain/mediaKeys';
 import { updateRecord } from '../../domain/records/changes';
-import { selectTable } from '../../domain/records/selectors';
-import { StorageWriteError } from '../storage/createUserStorage';
+import { selectTable, selectUser } from '../../domain/records/selectors';
+import { UserError } from '../../utils/UserError';
+import { createMediaFiles } from './createMediaFiles';
 import { createUploadQueue } from './createUploadQueue';
+import {
+  createJob,
+  getPrimaryKey,
+  selectIsRecordUnsynced,
+  selectJobRecord,
+  selectMediaRecord,
+} from './uploadJobs';
 
-/** One user's media: files on the phone, their uploads, and downloads of other people's files. */
-export async function createMediaLibrary({ store, storage, syncStatus, mediaStore, files }) {
-  const directory = `media/${store.getState().uid}`;
-  const getPath = (key) => `${directory}/${key}`;
+/**
+ * One user's media: files on the phone, their uploads, and downloads of other people's files.
+ * With no `mediaStore`, uploads stay queued until a later version of the app has one.
+ */
+export async function createMediaLibrary(options) {
+  const { store, storage, storedKeys, syncStatus, mediaStore, files, reportError } = options;
+  const mediaFiles = createMediaFiles({ uid: store.getState().uid, files, storage, storedKeys });
+  const queue = await createUploadQueue({ storage, storedKeys, canUpload, upload });
+  const listJobs = () => Object.values(queue.status.getState().jobs);
   const downloads = new Map();
   // Keys whose record is still being saved.
   const uncommittedKeys = new Set();
 
-  async function markUploaded({ key, label, record: reference }) {
-    const { collection, id, projectId } = reference;
-    await store.loadProjects([projectId]);
-    await store.commit((state) => {
-      const record = selectTable(state, collection, projectId)[id];
-      const isCurrent = record?.storageKey === key;
-      return {
-        label,
-        changes: isCurrent ? [updateRecord(collection, record, { uploadState: 'uploaded' })] : [],
-      };
-    });
+  function canUpload(job) {
+    if (!mediaStore || !syncStatus.getState().isLive || uncommittedKeys.has(job.key)) return false;
+    const state = store.getState();
+    return !selectIsRecordUnsynced(state, job) && !selectJobRecord(state, job)?.deleted;
   }
 
-  async function upload(job) {
-    const uri = await files.getUri(getPath(job.key));
+  async function upload(job, signal) {
+    const uri = await mediaFiles.getUri(job.key);
     if (!uri)
       throw Object.assign(new Error(`No local file for key ${job.key}`), { code: 'refused' });
-    await mediaStore.put(job.key, { uri, mime: job.mime });
-    if (job.record) await markUploaded(job);
-  }
+    await mediaStore.put(job.key, { uri, mime: job.mime, signal });
 
-  function canUpload({ key }) {
-    if (!mediaStore || !syncStatus.getState().isLive || uncommittedKeys.has(key)) return false;
-    // The media server authorizes by project, so a new project must reach Firestore first.
-    const project = selectTable(store.getState(), 'projects')[getMediaProjectId(key)];
-    return !project || project.serverUpdatedAt !== undefined;
+    const primaryKey = getPrimaryKey(job);
+    const isSibling = (other) => other.key !== job.key && getPrimaryKey(other) === primaryKey;
+    if (listJobs().some(isSibling)) return;
+    await store.commit((state) => {
+      const { collection, record } = selectMediaRecord(state, primaryKey) ?? {};
+      const changes = record ? [updateRecord(collection, record, { uploadState: 'uploaded' })] : [];
+      return { label: job.label, changes };
+    });
   }
-
-  const queue = await createUploadQueue({ storage, upload, canUpload });
 
   async function discardUpload(key) {
     await queue.removeJob(key);
-    await files.remove(getPath(key));
-  }
-
-  async function importFile({ key, uri, mime }, { label, changes }) {
-    await files.importFile(uri, getPath(key)).catch((error) => {
-      throw new StorageWriteError(error);
-    });
-    const change = changes.find(({ fields }) => fields.storageKey === key);
-    const record = change
-      ? { collection: change.collection, id: change.id, projectId: change.projectId }
-      : null;
-    await queue.saveJob({ key, mime, label, record, createdAt: Date.now(), state: 'pending' });
+    await mediaFiles.removeFile(key);
   }
 
   /**
-   * Copies `mediaFiles` (`{ key, uri, mime }`) into permanent storage, queues their uploads, then
+   * Copies `newFiles` (`{ key, uri, mime }`) into permanent storage, queues their uploads, then
    * commits `command`. A record whose `storageKey` is one of the keys gets its `uploadState` updated.
    */
-  async function commitWithFiles(command, mediaFiles) {
-    mediaFiles.forEach(({ key }) => uncommittedKeys.add(key));
+  async function commitWithFiles(command, newFiles) {
+    newFiles.forEach(({ key }) => uncommittedKeys.add(key));
     try {
-      for (const file of mediaFiles) await importFile(file, command);
+      for (const file of newFiles) {
+        await mediaFiles.importFile(file.key, file.uri);
+        await queue.saveJob(createJob(file, command));
+      }
       await store.commit(command);
     } catch (error) {
-      await Promise.all(mediaFiles.map(({ key }) => discardUpload(key)));
+      await Promise.allSettled(newFiles.map(({ key }) => discardUpload(key)));
       throw error;
     } finally {
-      mediaFiles.forEach(({ key }) => uncommittedKeys.delete(key));
+      newFiles.forEach(({ key }) => uncommittedKeys.delete(key));
     }
     queue.run();
   }
 
   async function downloadFile(key) {
     try {
-      await files.download(await mediaStore.getUrl(key), getPath(key));
-      return await files.getUri(getPath(key));
+      await mediaFiles.downloadFile(key, await mediaStore.getUrl(key));
+      return await mediaFiles.getUri(key);
     } finally {
       downloads.delete(key);
     }
@@ -87,22 +84,45 @@ export async function createMediaLibrary({ store, storage, syncStatus, mediaStor
 
   /** A local URI for `key`, downloaded once if needed. Null when it cannot be fetched right now. */
   async function getUri(key) {
-    const localUri = await files.getUri(getPath(key));
+    const localUri = await mediaFiles.getUri(key);
     if (localUri || !mediaStore || syncStatus.getState().isOffline) return localUri;
     if (!downloads.has(key)) downloads.set(key, downloadFile(key));
     const [result] = await Promise.allSettled([downloads.get(key)]);
     return result.value ?? null;
   }
 
+  function removeInaccessibleFiles() {
+    // Until the server has answered, a missing project may only mean an incomplete cache.
+    if (!syncStatus.getState().isLive) return;
+    const keptKeys = [...uncommittedKeys, ...listJobs().map((job) => job.key)];
+    mediaFiles.removeInaccessibleFiles(store.getState(), keptKeys).catch((error) => {
+      if (!(error instanceof UserError)) reportError(error);
+    });
+  }
+
+  function handleStoreChange(state, previous) {
+    if (state.outbox.length < previous.outbox.length) queue.run();
+    const mayHaveLostAccess =
+      state.outbox === previous.outbox &&
+      (selectTable(state, 'projects') !== selectTable(previous, 'projects') ||
+        selectUser(state) !== selectUser(previous));
+    if (mayHaveLostAccess) removeInaccessibleFiles();
+  }
+
+  function handleSyncStatusChange({ isLive }, previous) {
+    if (!isLive || previous.isLive) return;
+    queue.runNow();
+    removeInaccessibleFiles();
+  }
+
+  await store.loadProjects(listJobs().flatMap((job) => getMediaProjectId(job.key) ?? []));
+  // A deleted record's upload was held for Undo, which a relaunch ends. A failure repeats next time.
+  const obsoleteJobs = listJobs().filter((job) => selectJobRecord(store.getState(), job)?.deleted);
+  await Promise.allSettled(obsoleteJobs.map((job) => discardUpload(job.key)));
+
   const unsubscribeCallbacks = [
-    store.subscribe(
-      (state, previous) => state.outbox.length < previous.outbox.length && queue.run(),
-    ),
-    syncStatus.subscribe((state, previous) => {
-      if (state.isLive === previous.isLive) return;
-      queue.cancelRetries();
-      queue.run();
-    }),
+    store.subscribe(handleStoreChange),
+    syncStatus.subscribe(handleSyncStatusChange),
   ];
 
   return {
@@ -110,11 +130,12 @@ export async function createMediaLibrary({ store, storage, syncStatus, mediaStor
     commitWithFiles,
     getUri,
     retryUpload: queue.retryJob,
+    resumeUploads: queue.runNow,
     discardUpload,
-    removeAllFiles: () => files.removeDirectory(directory),
+    removeAllFiles: mediaFiles.removeAllFiles,
     close() {
       unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
-      queue.cancelRetries();
+      queue.close();
     },
   };
 }

@@ -1,27 +1,42 @@
 import { createStore } from 'zustand/vanilla';
+import { sortItems } from '../../utils/collections';
 import { getBackoffDelay } from '../../utils/getBackoffDelay';
-import { UNREADABLE } from '../storage/createUserStorage';
+import { isStoredObject, listKeySuffixes } from '../storage/createUserStorage';
 
 const JOB_PREFIX = 'upload:';
+// Doubles after each timeout, so that a large file on a slow link eventually fits.
+export const INITIAL_UPLOAD_TIMEOUT_MS = 120000;
+
+async function readJobs(storage, storedKeys) {
+  const keys = listKeySuffixes(storedKeys, JOB_PREFIX);
+  const values = await storage.readValues(keys.map((key) => JOB_PREFIX + key));
+  // The key alone is enough to upload the file.
+  const jobs = keys.map((key, index) =>
+    isStoredObject(values[index])
+      ? values[index]
+      : {
+          key,
+          mime: 'application/octet-stream',
+          label: 'A file',
+          createdAt: null,
+          state: 'pending',
+        },
+  );
+  return Object.fromEntries(sortItems(jobs, (job) => job.createdAt).map((job) => [job.key, job]));
+}
 
 /**
- * Persistent uploads, one at a time. `status` is a zustand store of `{ jobs }` by media key; a job
- * is `{ key, mime, label, createdAt, record, state }` with `state` 'pending' or 'failed'.
- * `upload(job)` is retried with backoff unless it rejects with `code: 'refused'`.
+ * Persistent uploads, one at a time, oldest first. `status` is a zustand store of `{ jobs }` by media
+ * key; a job is `{ key, mime, name, label, createdAt, record, state }`, 'pending' or 'failed'.
+ * `upload(job, signal)` is retried with backoff unless it rejects with `code: 'refused'`.
  */
-export async function createUploadQueue({ storage, upload, canUpload }) {
-  const keys = (await storage.listKeys()).filter((key) => key.startsWith(JOB_PREFIX));
-  const storedJobs = (await storage.readValues(keys)).map((value, index) =>
-    // The key alone is enough to upload the file.
-    value === UNREADABLE
-      ? { key: keys[index].slice(JOB_PREFIX.length), label: 'A file', state: 'pending' }
-      : value,
-  );
-  const status = createStore(() => ({
-    jobs: Object.fromEntries(storedJobs.map((job) => [job.key, job])),
-  }));
+export async function createUploadQueue({ storage, storedKeys, canUpload, upload }) {
+  const storedJobs = await readJobs(storage, storedKeys);
+  const status = createStore(() => ({ jobs: storedJobs }));
   const retries = new Map();
-  let isRunning = false;
+  const timeoutCounts = new Map();
+  let currentAttempt = null;
+  let isClosed = false;
 
   async function saveJob(job) {
     await storage.writeValue(JOB_PREFIX + job.key, job);
@@ -34,6 +49,7 @@ export async function createUploadQueue({ storage, upload, canUpload }) {
   }
 
   function scheduleRetry(key) {
+    if (isClosed) return;
     const attemptCount = (retries.get(key)?.attemptCount ?? 0) + 1;
     const timer = setTimeout(() => {
       retries.set(key, { attemptCount });
@@ -42,9 +58,27 @@ export async function createUploadQueue({ storage, upload, canUpload }) {
     retries.set(key, { attemptCount, timer });
   }
 
-  async function attemptUpload(job) {
+  /** Rejects on abort even if `upload` ignores the signal, so one hung file never blocks the rest. */
+  function uploadWithTimeout(job, controller) {
+    const timeoutCount = timeoutCounts.get(job.key) ?? 0;
+    const timer = setTimeout(
+      () => {
+        timeoutCounts.set(job.key, timeoutCount + 1);
+        controller.abort();
+      },
+      INITIAL_UPLOAD_TIMEOUT_MS * 2 ** timeoutCount,
+    );
+    return new Promise((resolve, reject) => {
+      controller.signal.addEventListener('abort', () =>
+        reject(new Error(`Aborted key ${job.key}`)),
+      );
+      upload(job, controller.signal).then(resolve, reject);
+    }).finally(() => clearTimeout(timer));
+  }
+
+  async function attemptUpload(job, controller) {
     try {
-      await upload(job);
+      await uploadWithTimeout(job, controller);
       await removeJob(job.key);
     } catch (error) {
       if (error.code !== 'refused') throw error;
@@ -58,13 +92,13 @@ export async function createUploadQueue({ storage, upload, canUpload }) {
     );
 
   async function run() {
-    if (isRunning) return;
-    isRunning = true;
-    for (let job = findNextJob(); job; job = findNextJob()) {
-      const { key } = job;
-      await attemptUpload(job).catch(() => scheduleRetry(key));
+    while (!currentAttempt && !isClosed) {
+      const job = findNextJob();
+      if (!job) return;
+      currentAttempt = new AbortController();
+      await attemptUpload(job, currentAttempt).catch(() => scheduleRetry(job.key));
+      currentAttempt = null;
     }
-    isRunning = false;
   }
 
   function cancelRetries() {
@@ -72,12 +106,23 @@ export async function createUploadQueue({ storage, upload, canUpload }) {
     retries.clear();
   }
 
-  async function retryJob(key) {
-    const job = status.getState().jobs[key];
-    if (job) await saveJob({ ...job, state: 'pending' });
+  /** Skips the remaining backoff of every pending job. */
+  function runNow() {
     cancelRetries();
     run();
   }
 
-  return { status, saveJob, removeJob, retryJob, run, cancelRetries };
+  async function retryJob(key) {
+    const job = status.getState().jobs[key];
+    if (job) await saveJob({ ...job, state: 'pending' });
+    runNow();
+  }
+
+  function close() {
+    isClosed = true;
+    cancelRetries();
+    currentAttempt?.abort();
+  }
+
+  return { status, saveJob, removeJob, retryJob, run, runNow, close };
 }

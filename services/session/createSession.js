@@ -42,7 +42,7 @@ export function createSession(services) {
     state.getState().workspace?.close();
     crashReporter.setUserId(null);
     state.setState({ status: 'signedOut', account: null, workspace: null, hasExpired });
-    await asyncStorage.removeItem(ACCOUNT_KEY);
+    await asyncStorage.removeItem(ACCOUNT_KEY).catch(crashReporter.reportError);
   }
 
   async function handleAuthChange(account) {
@@ -54,11 +54,21 @@ export function createSession(services) {
       .catch(crashReporter.reportError);
   }
 
+  async function readStoredAccount() {
+    try {
+      return JSON.parse(await asyncStorage.getItem(ACCOUNT_KEY));
+    } catch (error) {
+      // Firebase Auth still knows the user, so this only delays the launch.
+      crashReporter.reportError(error);
+      return null;
+    }
+  }
+
   function start() {
     // Firebase Auth's first answer waits for the network, so launch uses the stored account.
     runTransition(async () => {
-      const account = JSON.parse(await asyncStorage.getItem(ACCOUNT_KEY));
-      if (account) await openAccount(account);
+      const account = await readStoredAccount();
+      if (account?.uid) (await openAccount(account)).sync.watchConnection();
       else state.setState({ status: 'signedOut' });
     });
     unsubscribe = backend.auth.subscribe((account) => {

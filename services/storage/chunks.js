@@ -2,6 +2,8 @@
 
 // Small enough that an edit rewrites little, and far below Android's 2 MB row limit.
 const MAX_CHUNK_LENGTH = 40000;
+// Leaves room to grow, so that each longer edit does not split off another tiny chunk.
+const PACKED_CHUNK_LENGTH = 32000;
 
 /** Merges `chunks` into one table per collection. A later chunk wins a duplicate id. */
 export function mergeChunks(chunks) {
@@ -15,13 +17,16 @@ export function mergeChunks(chunks) {
   return tables;
 }
 
-function packRecords(chunk) {
+/** Splits `chunks[index]`. A record that a later chunk also holds is stale, and is left out. */
+function splitChunk(chunks, index) {
+  const laterChunks = chunks.slice(index + 1);
   const packed = [{}];
   let length = 0;
-  for (const [collection, table] of Object.entries(chunk)) {
+  for (const [collection, table] of Object.entries(chunks[index])) {
     for (const [id, record] of Object.entries(table)) {
+      if (laterChunks.some((chunk) => chunk[collection]?.[id])) continue;
       const recordLength = JSON.stringify(record).length + id.length + 4;
-      if (length > 0 && length + recordLength > MAX_CHUNK_LENGTH) {
+      if (length > 0 && length + recordLength > PACKED_CHUNK_LENGTH) {
         packed.push({});
         length = 0;
       }
@@ -34,7 +39,7 @@ function packRecords(chunk) {
 
 /**
  * Applies `updates` (`{ collection, id, record }`; no `record` removes) without mutating `chunks`.
- * Returns the new chunks and the `[index, jsonText]` pairs to write. `appended` must be written
+ * Returns the new chunks and the `{ index, text }` values to write. `appended` must be written
  * before `rewritten`, because a record that overflows its chunk moves to an appended one.
  */
 export function updateChunks(chunks, updates) {
@@ -63,14 +68,14 @@ export function updateChunks(chunks, updates) {
   for (const index of dirtyIndexes) {
     const text = JSON.stringify(nextChunks[index]);
     if (text.length <= MAX_CHUNK_LENGTH) {
-      rewritten.push([index, text]);
+      rewritten.push({ index, text });
       continue;
     }
-    const [remainder, ...overflowChunks] = packRecords(nextChunks[index]);
+    const [remainder, ...overflowChunks] = splitChunk(nextChunks, index);
     nextChunks[index] = remainder;
-    rewritten.push([index, JSON.stringify(remainder)]);
+    rewritten.push({ index, text: JSON.stringify(remainder) });
     for (const chunk of overflowChunks) {
-      appended.push([nextChunks.length, JSON.stringify(chunk)]);
+      appended.push({ index: nextChunks.length, text: JSON.stringify(chunk) });
       nextChunks.push(chunk);
     }
   }

@@ -1,13 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { COMPANY_PARTITION, getPartitionId } from '../../domain/collections';
-import { applyPatch } from '../../domain/records/mergeRecord';
 import { selectRecords, selectTable, selectUser } from '../../domain/records/selectors';
 import { isProjectActive } from '../../domain/stages';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { createOutbox } from './createOutbox';
 import { createPatches } from './createPatches';
 import { createRecordCache } from './createRecordCache';
-import { indexSyncStates, resolveRecords, updateView } from './recordView';
+import { listConfirmedUpdates, resolveRecords, updateView } from './recordView';
 
 const listPatches = (entries) => entries.flatMap((entry) => entry.patches);
 
@@ -15,20 +14,19 @@ const listPatches = (entries) => entries.flatMap((entry) => entry.patches);
  * Opens one user's records from `storage`, without the network. The result is a zustand store of
  * `{ uid, partitions, outbox, syncStates, recoveryCount }` with the methods below.
  */
-export async function createLocalStore({ storage, uid, getTime = Date.now }) {
+export async function createLocalStore({ storage, storedKeys, uid, getTime = Date.now }) {
   const view = createStore(() => ({
     uid,
     partitions: {},
     outbox: [],
-    syncStates: {},
+    syncStates: new Map(),
     recoveryCount: 0,
   }));
-  const storedKeys = await storage.listKeys();
   const outbox = await createOutbox({ storage, storedKeys });
   const cache = await createRecordCache({
     storage,
     storedKeys,
-    onUnreadable: () => view.setState((state) => ({ recoveryCount: state.recoveryCount + 1 })),
+    onChunkLoss: () => view.setState((state) => ({ recoveryCount: state.recoveryCount + 1 })),
   });
   // Separate queues keep a user's save from waiting behind a large download.
   const enqueueCacheTask = createTaskQueue();
@@ -38,25 +36,20 @@ export async function createLocalStore({ storage, uid, getTime = Date.now }) {
 
   /** Recomputes the view of `references`, after resetting `partitionIds` to their cached tables. */
   function publish({ references = [], partitionIds = [] }) {
-    const entries = outbox.getEntries();
     const state = view.getState();
+    const companyId = getCompanyId();
     const partitions = partitionIds.length > 0 ? { ...state.partitions } : state.partitions;
     for (const id of partitionIds) partitions[id] = cache.getTables(id);
-    const resetPatches = listPatches(entries).filter((patch) =>
-      partitionIds.includes(patch.partitionId),
-    );
-    const updates = resolveRecords({
-      references: [...references, ...resetPatches].filter(
-        ({ partitionId }) => partitionId in partitions,
-      ),
-      cache,
-      entries,
-      companyId: getCompanyId(),
-    });
+    const isOutboxStale =
+      partitionIds.length > 0 || companyId !== (selectUser(state)?.companyId ?? null);
+    const staleReferences = references
+      .concat(isOutboxStale ? listPatches(outbox.getEntries()) : [])
+      .filter(({ partitionId }) => partitionId in partitions);
+    const updates = resolveRecords({ references: staleReferences, cache, outbox, companyId });
     view.setState({
       partitions: updateView(partitions, updates),
-      outbox: entries,
-      syncStates: entries === state.outbox ? state.syncStates : indexSyncStates(entries),
+      outbox: outbox.getEntries(),
+      syncStates: outbox.getSyncStates(),
     });
   }
 
@@ -107,40 +100,39 @@ export async function createLocalStore({ storage, uid, getTime = Date.now }) {
   }
 
   /** Runs `task(cache, publish)` with exclusive access to the cache. For the sync engine. */
-  const updateCache = (task) => enqueueCacheTask(() => task(cache, publish));
-
-  /** Moves entries that the server accepted into the cache, then out of the outbox. */
-  function confirmEntries(entries) {
+  function updateCache(task) {
     return enqueueCacheTask(async () => {
-      const patches = listPatches(entries);
-      const updates = new Map();
-      for (const patch of patches) {
-        const { partitionId, collection, id, path } = patch;
-        const stored = updates.get(path)?.record ?? cache.getTables(partitionId)[collection]?.[id];
-        const record = applyPatch(stored, patch);
-        if (record === stored) continue;
-        // The listener delivers the real server time; 0 marks the record as confirmed until then.
-        updates.set(path, {
-          partitionId,
-          collection,
-          id,
-          record: { serverUpdatedAt: 0, ...record },
-        });
+      try {
+        await task(cache, publish);
+      } catch (error) {
+        // The task may have saved part of its work.
+        publish({ partitionIds: Object.keys(view.getState().partitions) });
+        throw error;
       }
-      await cache.saveRecords([...updates.values()]);
-      await outbox.removeEntries(entries);
-      publish({ references: patches });
     });
   }
 
-  async function setEntryFailure(entry, failure) {
-    await outbox.setFailure(entry, failure);
-    publish({});
+  /** Moves entries that the server accepted into the cache, then out of the outbox. */
+  function confirmEntries(entries) {
+    return updateCache(async () => {
+      await cache.saveRecords(listConfirmedUpdates({ entries, cache, companyId: getCompanyId() }));
+      await outbox.removeEntries(entries);
+      publish({ references: listPatches(entries) });
+    });
   }
 
-  async function discardEntries(entries) {
-    await outbox.removeEntries(entries);
-    publish({ references: listPatches(entries) });
+  function setEntryFailure(entry, failure) {
+    return enqueueCommand(async () => {
+      await outbox.setFailure(entry, failure);
+      publish({});
+    });
+  }
+
+  function discardEntries(entries) {
+    return enqueueCommand(async () => {
+      await outbox.removeEntries(entries);
+      publish({ references: listPatches(entries) });
+    });
   }
 
   await loadProjects([COMPANY_PARTITION]);

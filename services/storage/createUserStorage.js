@@ -1,6 +1,6 @@
 import { UserError } from '../../utils/UserError';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 export const KEY_PREFIX = `setout:${FORMAT_VERSION}:`;
 
 /** Returned in place of a value that exists but cannot be read or parsed. */
@@ -15,6 +15,8 @@ export class StorageWriteError extends UserError {
 /** One user's JSON values in AsyncStorage. Keys are relative to the format version and `uid`. */
 export function createUserStorage(asyncStorage, uid) {
   const prefix = `${KEY_PREFIX}${uid}:`;
+  const addPrefix = (key) => prefix + key;
+  let isClosed = false;
 
   async function listKeys() {
     const keys = await asyncStorage.getAllKeys();
@@ -24,7 +26,7 @@ export function createUserStorage(asyncStorage, uid) {
   /** Resolves to null when `key` is absent. */
   async function readValue(key) {
     try {
-      return JSON.parse(await asyncStorage.getItem(prefix + key));
+      return JSON.parse(await asyncStorage.getItem(addPrefix(key)));
     } catch {
       return UNREADABLE;
     }
@@ -33,26 +35,31 @@ export function createUserStorage(asyncStorage, uid) {
   async function readValues(keys) {
     if (keys.length === 0) return [];
     try {
-      const texts = new Map(await asyncStorage.multiGet(keys.map((key) => prefix + key)));
-      return keys.map((key) => JSON.parse(texts.get(prefix + key)));
+      const texts = new Map(await asyncStorage.multiGet(keys.map(addPrefix)));
+      return keys.map((key) => JSON.parse(texts.get(addPrefix(key))));
     } catch {
       // One bad value fails the whole read, so isolate it.
       return Promise.all(keys.map(readValue));
     }
   }
 
-  /** Writes `[key, jsonText]` pairs. Not atomic: on iOS any subset may be written. */
-  async function writeTexts(pairs) {
-    if (pairs.length === 0) return;
+  async function runWrite(write) {
+    if (isClosed) throw new UserError('You’ve been signed out. Sign in and try again.');
     try {
-      await asyncStorage.multiSet(pairs.map(([key, text]) => [prefix + key, text]));
+      await write();
     } catch (error) {
       throw new StorageWriteError(error);
     }
   }
 
+  /** Writes `[key, jsonText]` pairs. Not atomic: on iOS any subset may be written. */
+  async function writeTexts(pairs) {
+    if (pairs.length === 0) return;
+    await runWrite(() => asyncStorage.multiSet(pairs.map(([key, text]) => [addPrefix(key), text])));
+  }
+
   async function removeKeys(keys) {
-    if (keys.length > 0) await asyncStorage.multiRemove(keys.map((key) => prefix + key));
+    if (keys.length > 0) await runWrite(() => asyncStorage.multiRemove(keys.map(addPrefix)));
   }
 
   return {
@@ -62,6 +69,21 @@ export function createUserStorage(asyncStorage, uid) {
     writeTexts,
     writeValue: (key, value) => writeTexts([[key, JSON.stringify(value)]]),
     removeKeys,
-    removeAll: async () => removeKeys(await listKeys()),
+    /** Also works after `close()`. */
+    removeAll: async () => asyncStorage.multiRemove((await listKeys()).map(addPrefix)),
+    /** Rejects later writes: a late server reply must not overwrite the next session's values. */
+    close() {
+      isClosed = true;
+    },
   };
+}
+
+/** The remainder of each of `keys` that starts with `prefix`. */
+export function listKeySuffixes(keys, prefix) {
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
+/** False for UNREADABLE, for null, and for JSON that is not an object. */
+export function isStoredObject(value) {
+  return typeof value === 'object' && value !== null;
 }

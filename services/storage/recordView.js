@@ -21,35 +21,39 @@ export function updateView(partitions, updates) {
   return nextPartitions;
 }
 
-/**
- * Computes the view of each record in `references` (`{ partitionId, collection, id }`).
- * Unsent work for a company other than `companyId` stays in the outbox but out of view.
- */
-export function resolveRecords({ references, cache, entries, companyId }) {
+/** Work for a company that the user has left stays in the outbox, but out of the view. */
+function isPatchVisible({ patch, companyId }, currentCompanyId) {
+  return companyId === currentCompanyId || COLLECTIONS[patch.collection].readers === 'self';
+}
+
+/** Computes the view of each record in `references` (`{ partitionId, collection, id }`). */
+export function resolveRecords({ references, cache, outbox, companyId }) {
   const updates = new Map();
   for (const { partitionId, collection, id } of references) {
-    const record = cache.getTables(partitionId)[collection]?.[id];
-    updates.set(getRecordKey(collection, id), { partitionId, collection, id, record });
-  }
-  for (const entry of entries) {
-    for (const patch of entry.patches) {
-      const update = updates.get(getRecordKey(patch.collection, patch.id));
-      const isVisible =
-        entry.companyId === companyId || COLLECTIONS[patch.collection].readers === 'self';
-      if (update && isVisible) update.record = applyPatch(update.record, patch);
+    const key = getRecordKey(collection, id);
+    if (updates.has(key)) continue;
+    let record = cache.getTables(partitionId)[collection]?.[id];
+    for (const item of outbox.listRecordPatches(key)) {
+      if (isPatchVisible(item, companyId)) record = applyPatch(record, item.patch);
     }
+    updates.set(key, { partitionId, collection, id, record });
   }
   return [...updates.values()];
 }
 
-/** Maps the key of each record in `entries` to 'pending' or 'failed'. */
-export function indexSyncStates(entries) {
-  const syncStates = {};
+/** The cache updates that result from the server accepting `entries`. */
+export function listConfirmedUpdates({ entries, cache, companyId }) {
+  const updates = new Map();
   for (const entry of entries) {
     for (const patch of entry.patches) {
-      const key = getRecordKey(patch.collection, patch.id);
-      if (syncStates[key] !== 'failed') syncStates[key] = entry.failure ? 'failed' : 'pending';
+      if (!isPatchVisible({ patch, companyId: entry.companyId }, companyId)) continue;
+      const { partitionId, collection, id, path } = patch;
+      const stored = updates.get(path)?.record ?? cache.getTables(partitionId)[collection]?.[id];
+      const merged = applyPatch(stored, patch);
+      if (merged === stored) continue;
+      // The listener delivers the real server time; 0 marks the record as confirmed until then.
+      updates.set(path, { partitionId, collection, id, record: { serverUpdatedAt: 0, ...merged } });
     }
   }
-  return syncStates;
+  return [...updates.values()];
 }

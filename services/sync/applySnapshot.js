@@ -42,18 +42,22 @@ async function dropObsoleteRecords(cache, { collection, records }, removedIds) {
     return [...purgedIds, ...removedIds];
   }
   if (collection !== 'users' || records.length + removedIds.length === 0) return [];
-  const [storedUser] = Object.values(cache.getTables(COMPANY_PARTITION).users ?? {});
-  const hasLeftCompany = storedUser?.companyId && storedUser.companyId !== records[0]?.companyId;
+  // Either record names the stored company, and a recovery may have lost one of them.
+  const { users = {}, companies = {} } = cache.getTables(COMPANY_PARTITION);
+  const storedCompanyId = Object.values(users)[0]?.companyId ?? Object.keys(companies)[0];
+  const hasLeftCompany = storedCompanyId && storedCompanyId !== records[0]?.companyId;
   return hasLeftCompany ? [COMPANY_PARTITION, ...(await dropCompany(cache))] : [];
 }
 
 /**
  * Saves server documents of one collection. `completeIds`, when given, lists every document that
  * the user can read, and stored ones outside it are removed. `getCursors` runs after the save.
+ * A snapshot that `isObsolete()` when its turn comes is skipped.
  */
 export async function applySnapshot(store, snapshot) {
-  const { collection, records, completeIds, getCursors } = snapshot;
+  const { collection, records, completeIds, getCursors, isObsolete } = snapshot;
   await store.updateCache(async (cache, publish) => {
+    if (isObsolete?.()) return;
     const storedIds = completeIds
       ? Object.keys(cache.getTables(COMPANY_PARTITION)[collection] ?? {})
       : [];

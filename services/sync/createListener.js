@@ -2,7 +2,7 @@ import { getBackoffDelay } from '../../utils/getBackoffDelay';
 import { applySnapshot } from './applySnapshot';
 
 // Covers commits whose server timestamps are visible out of order.
-export const CURSOR_OVERLAP_MS = 5000;
+const CURSOR_OVERLAP_MS = 5000;
 
 /**
  * Keeps one query subscribed and saves what it delivers, resubscribing with backoff after an error.
@@ -51,6 +51,7 @@ export function createListener({ query, store, remote, onStatusChange, onError }
         records,
         completeIds: isAuthoritative && !query.cursorKeys ? new Set(listIds()) : null,
         getCursors: isAuthoritative && query.cursorKeys ? getAdvancedCursors : null,
+        isObsolete: () => !isCurrent(),
       });
       if (!isCurrent()) return;
       if (!isFromCache) failureCount = 0;

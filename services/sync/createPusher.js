@@ -2,10 +2,11 @@ import isDeepEqual from 'fast-deep-equal';
 import { getBackoffDelay } from '../../utils/getBackoffDelay';
 import { applySnapshot } from './applySnapshot';
 import { listSendableEntries } from './entryDependencies';
+import { exceedsPlanLimit, planActiveListRepair } from './activeProjects';
 import { planBatch } from './planBatch';
 
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
-export const isRefusal = (error) => REFUSAL_CODES.includes(error.code);
+const isRefusal = (error) => REFUSAL_CODES.includes(error.code);
 
 /** Sends the outbox in order, one batch in flight, for as long as `canPush()` holds. */
 export function createPusher({ store, remote, canPush, onSendingChange, onError }) {
@@ -19,7 +20,7 @@ export function createPusher({ store, remote, canPush, onSendingChange, onError 
   async function sendBatch(batch) {
     try {
       onSendingChange(true);
-      if (batch.writes.length > 0) await remote.commitBatch(batch);
+      if (batch.writes.length > 0 || batch.activityChange) await remote.commitBatch(batch);
     } catch (error) {
       if (isRefusal(error)) return false;
       throw error;
@@ -49,9 +50,11 @@ export function createPusher({ store, remote, canPush, onSendingChange, onError 
     // A denial after the session has ended says nothing about the entry.
     if (isAccepted || !canPush()) return;
     await Promise.all(entry.patches.map(refetchRecord));
-    const isPlanUnchanged = isDeepEqual(planBatch(store, [entry]), batch);
-    if (isPlanUnchanged)
-      await store.setEntryFailure(entry, batch.activityChange?.isActive ? 'planLimit' : 'refused');
+    if (!canPush() || !isDeepEqual(planBatch(store, [entry]), batch)) return;
+    const isOverLimit = exceedsPlanLimit(store.getState(), batch);
+    const repair = isOverLimit && planActiveListRepair(store, batch);
+    if (repair && (await sendBatch(repair))) return refetchRecord(repair.company);
+    await store.setEntryFailure(entry, isOverLimit ? 'planLimit' : 'refused');
   }
 
   async function drainOutbox() {
@@ -78,7 +81,7 @@ export function createPusher({ store, remote, canPush, onSendingChange, onError 
       await drainOutbox();
     } catch (error) {
       failureCount += 1;
-      retryTimer = setTimeout(pushNow, getBackoffDelay(failureCount));
+      if (canPush()) retryTimer = setTimeout(pushNow, getBackoffDelay(failureCount));
       onError(error);
     } finally {
       isRunning = false;

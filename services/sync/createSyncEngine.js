@@ -1,14 +1,17 @@
-import isDeepEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import { createTaskQueue } from '../../utils/createTaskQueue';
+import { UserError } from '../../utils/UserError';
 import { StorageWriteError } from '../storage/createUserStorage';
-import { createListener } from './createListener';
+import { createListenerGroup } from './createListenerGroup';
 import { createPusher } from './createPusher';
-import { listSyncQueries, selectSyncScope } from './queries';
+import { createResponseMonitor } from './createResponseMonitor';
+import { listSendableEntries } from './entryDependencies';
+import { selectSyncScope } from './queries';
 
-// How long Firestore may stay silent on a connected phone before the app reports it offline.
-const RESPONSE_TIMEOUT_MS = 6000;
 const RESYNC_DEBOUNCE_MS = 300;
+
+// Firestore errors carry a code and are retried. These codes, or none, mean a defect.
+const DEFECT_CODES = [undefined, 'failed-precondition', 'client-failed'];
 
 /**
  * Syncs `store` with `remote` between `start()` and `stop()`. `status` is a zustand store of
@@ -22,91 +25,59 @@ export function createSyncEngine({ store, remote, connectivity, reportError }) {
     isStorageFull: false,
     lastSyncedAt: null,
   }));
-  const listeners = new Map();
   const enqueueNetworkTask = createTaskQueue();
   let unsubscribeCallbacks = null;
-  let scope = null;
+  let isStarted = false;
   let isConnected = true;
   let isListening = false;
   let isSending = false;
-  let silenceTimer = null;
-  let isSilent = false;
   let resyncTimer = null;
 
-  const listStatuses = () => [...listeners.values()].map((listener) => listener.status);
-  const hasPulled = () =>
-    isListening &&
-    listStatuses().includes('live') &&
-    listStatuses().every((value) => value === 'live' || value === 'failed');
-
-  function handleError(error) {
-    if (error instanceof StorageWriteError) status.setState({ isStorageFull: true });
-    // Firestore errors carry a code and are retried; anything else is a defect.
-    else if (!error.code) reportError(error);
-  }
-
-  function updateStatus() {
-    const isWaiting = isListening && (isSending || !listStatuses().includes('live'));
-    if (!isWaiting) {
-      clearTimeout(silenceTimer);
-      silenceTimer = null;
-      if (isListening) isSilent = false;
-    } else {
-      silenceTimer ??= setTimeout(() => {
-        isSilent = true;
-        updateStatus();
-      }, RESPONSE_TIMEOUT_MS);
-    }
-    const isLive = hasPulled() && !isSilent;
-    status.setState({ isOffline: !isConnected || isSilent, isLive });
-    if (isLive && !isSending) status.setState({ lastSyncedAt: Date.now() });
-    if (isLive && !listStatuses().includes('failed')) status.setState({ isStorageFull: false });
-  }
-
+  const monitor = createResponseMonitor({ onTimeout: updateStatus, onReconnectDue: resync });
+  const listeners = createListenerGroup({
+    store,
+    remote,
+    onError: handleError,
+    onStatusChange(query, listenerStatus) {
+      if (query.collection === 'users' && listenerStatus === 'live')
+        status.setState({ hasConfirmedUser: true });
+      updateStatus();
+      pusher.push();
+    },
+  });
   const pusher = createPusher({
     store,
     remote,
-    canPush: hasPulled,
+    canPush: listeners.hasPulled,
     onError: handleError,
-    onSendingChange: (value) => {
+    onSendingChange(value) {
       isSending = value;
       updateStatus();
     },
   });
 
-  function addListener(key, query) {
-    const listener = { status: 'connecting' };
-    listeners.set(key, listener);
-    const onStatusChange = (value) => {
-      listener.status = value;
-      if (query.collection === 'users' && value === 'live')
-        status.setState({ hasConfirmedUser: true });
-      updateStatus();
-      pusher.push();
-    };
-    listener.stop = createListener({
-      query,
-      store,
-      remote,
-      onStatusChange,
-      onError: handleError,
-    }).stop;
+  function handleError(error) {
+    if (error instanceof StorageWriteError) status.setState({ isStorageFull: true });
+    if (!(error instanceof UserError) && DEFECT_CODES.includes(error.code)) reportError(error);
+    if (error.code === 'client-failed') scheduleResync();
   }
 
-  function updateListeners() {
-    const nextScope = isListening ? selectSyncScope(store.getState()) : null;
-    if (isDeepEqual(nextScope, scope)) return;
-    scope = nextScope;
-    const queries = new Map(
-      (scope ? listSyncQueries(scope) : []).map((query) => [JSON.stringify(query), query]),
+  function updateStatus() {
+    monitor.setWaiting(
+      Boolean(unsubscribeCallbacks) && (isSending || !listeners.hasStatus('live')),
     );
-    for (const [key, listener] of listeners) {
-      if (queries.has(key)) continue;
-      listener.stop();
-      listeners.delete(key);
-    }
-    for (const [key, query] of queries) if (!listeners.has(key)) addListener(key, query);
+    const isLive = listeners.hasPulled() && !monitor.hasTimedOut();
+    const isSynced = isLive && listSendableEntries(store.getState().outbox).length === 0;
+    status.setState({
+      isOffline: !isConnected || monitor.hasTimedOut(),
+      isLive,
+      ...(isSynced && { lastSyncedAt: Date.now() }),
+      ...(isSynced && !listeners.hasStatus('failed') && { isStorageFull: false }),
+    });
   }
+
+  const updateListeners = () =>
+    listeners.setScope(isListening ? selectSyncScope(store.getState()) : null);
 
   function setListening(value) {
     isListening = value;
@@ -118,56 +89,64 @@ export function createSyncEngine({ store, remote, connectivity, reportError }) {
   /** Restarts the connection and the listeners, which can be dead after backgrounding. */
   function resync() {
     return enqueueNetworkTask(async () => {
-      if (!unsubscribeCallbacks) return;
+      if (!isStarted) return;
       setListening(false);
       await remote.setNetworkEnabled(false);
       if (!isConnected) return;
       await remote.setNetworkEnabled(true);
-      if (unsubscribeCallbacks) setListening(true);
+      if (isStarted && isConnected) setListening(true);
     }).catch(handleError);
   }
 
   function scheduleResync() {
     clearTimeout(resyncTimer);
-    resyncTimer = setTimeout(resync, RESYNC_DEBOUNCE_MS);
+    if (isStarted) resyncTimer = setTimeout(resync, RESYNC_DEBOUNCE_MS);
+  }
+
+  function stopListeningAndResync() {
+    setListening(false);
+    resync();
   }
 
   function handleConnectionChange(value) {
     if (value === isConnected) return;
     isConnected = value;
     if (isConnected) scheduleResync();
-    else {
-      setListening(false);
-      resync();
-    }
+    else stopListeningAndResync();
   }
 
   function handleStoreChange(state, previousState) {
-    if (state.recoveryCount !== previousState.recoveryCount && isListening) {
-      // The cursors were reset; running listeners must not advance them again.
-      setListening(false);
-      resync();
-    }
-    updateListeners();
-    if (state.outbox !== previousState.outbox) pusher.push();
+    // The cursors were reset; running listeners must not advance them again.
+    if (state.recoveryCount !== previousState.recoveryCount) stopListeningAndResync();
+    const hasOutboxChanged = state.outbox !== previousState.outbox;
+    if (updateListeners() || hasOutboxChanged) updateStatus();
+    if (hasOutboxChanged) pusher.push();
   }
 
-  function start() {
-    if (unsubscribeCallbacks) return;
-    unsubscribeCallbacks = [
+  /** Reports `isOffline` while Firebase Auth has yet to confirm the session. Sends nothing. */
+  function watchConnection() {
+    unsubscribeCallbacks ??= [
       store.subscribe(handleStoreChange),
       connectivity.subscribeToConnection(handleConnectionChange),
       connectivity.subscribeToForeground(scheduleResync),
     ];
+    updateStatus();
+  }
+
+  function start() {
+    if (isStarted) return;
+    watchConnection();
+    isStarted = true;
     resync();
   }
 
   function stop() {
     unsubscribeCallbacks?.forEach((unsubscribe) => unsubscribe());
     unsubscribeCallbacks = null;
+    isStarted = false;
     clearTimeout(resyncTimer);
     setListening(false);
   }
 
-  return { status, start, stop, resync };
+  return { status, watchConnection, start, stop, resync };
 }

@@ -1,4 +1,5 @@
 import { getRecordKey } from '../../domain/collections';
+import { memoizeByReference } from '../../utils/memoizeByReference';
 
 /**
  * Splits off the entries that depend on an earlier entry matching `isRoot`: they edit a record that
@@ -30,6 +31,8 @@ export function partitionByDependence(entries, isRoot) {
   return { dependent, independent };
 }
 
-export function listSendableEntries(entries) {
-  return partitionByDependence(entries, (entry) => entry.failure !== null).independent;
-}
+export const isEntryFailed = (entry) => entry.failure !== null;
+
+export const listSendableEntries = memoizeByReference((entries) =>
+  entries.some(isEntryFailed) ? partitionByDependence(entries, isEntryFailed).independent : entries,
+);

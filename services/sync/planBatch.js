@@ -1,8 +1,8 @@
 import { COLLECTIONS, COMPANY_PARTITION } from '../../domain/collections';
 import { resolveMemberId } from '../../domain/members';
-import { applyPatch, mergeRecord, pickNewerGroups } from '../../domain/records/mergeRecord';
+import { mergeRecord, pickNewerGroups } from '../../domain/records/mergeRecord';
 import { selectIsOwner } from '../../domain/records/selectors';
-import { isProjectActive } from '../../domain/stages';
+import { getActivityChange } from './activeProjects';
 
 const MAX_WRITES_PER_BATCH = 400;
 // Keeps a batch far below Firestore's 10 MiB request limit.
@@ -24,23 +24,6 @@ function resolveMemberIds(state, collection, record) {
 /** The part of `patch` that the server does not already have or exceed, or null. */
 function getSurvivingRecord(patch, confirmed) {
   return confirmed ? pickNewerGroups(patch.collection, confirmed, patch.record) : patch.record;
-}
-
-/** How `entry` changes the company's list of active projects, or null. */
-function getActivityChange(entry, store, writes) {
-  for (const patch of entry.patches) {
-    if (patch.collection !== 'projects') continue;
-    const confirmed = store.getConfirmedRecord(patch);
-    const planned = writes.get(patch.path)?.record;
-    const before =
-      confirmed && planned ? mergeRecord('projects', confirmed, planned) : (confirmed ?? planned);
-    const after = applyPatch(before, patch);
-    const isActive = Boolean(after) && isProjectActive(after);
-    if (isActive !== (Boolean(before) && isProjectActive(before))) {
-      return { companyPath: `companies/${entry.companyId}`, projectId: patch.id, isActive };
-    }
-  }
-  return null;
 }
 
 /** The projects that the rules look up for `entry`. An owner's update needs none. */

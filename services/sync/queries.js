@@ -2,21 +2,22 @@ import { COLLECTIONS } from '../../domain/collections';
 import { selectCompany, selectRecords, selectUser } from '../../domain/records/selectors';
 import { isProjectActive } from '../../domain/stages';
 import { chunkItems, sortItems } from '../../utils/collections';
+import { memoizeByReference } from '../../utils/memoizeByReference';
 
 // A query is data: `{ collection, path, filters, cursorKeys }`. With `cursorKeys` it asks only for
 // documents changed since the oldest of those cursors; without, for the complete result.
 
 // Rules may read 10 documents for one query: the company, the member and 8 projects.
 export const PROJECTS_PER_QUERY = 8;
-// Keeps a collaborator under 100 listeners.
-const MAX_LISTENED_PROJECT_COUNT = 64;
+// Each group of projects takes 12 listeners, and a client should stay under 100.
+const MAX_LISTENED_PROJECT_COUNT = 7 * PROJECTS_PER_QUERY;
 
 const listCompanyCollections = (isIncluded) =>
   Object.keys(COLLECTIONS).filter(
     (name) => !COLLECTIONS[name].getPath && isIncluded(COLLECTIONS[name]),
   );
 
-export const getProjectCursorKey = (collection, projectId) => `${collection}@${projectId}`;
+const getProjectCursorKey = (collection, projectId) => `${collection}@${projectId}`;
 
 function listCompanyQueries({ uid, companyId, isOwner, projectIds }) {
   const createQuery = (collection, options) => ({
@@ -56,13 +57,19 @@ function listCompanyQueries({ uid, companyId, isOwner, projectIds }) {
   ];
 }
 
+const sortProjectsByAge = memoizeByReference((projects) =>
+  sortItems(projects, (project) => project.createdAt),
+);
+
 /** A collaborator listens to active projects, and to closed ones once a screen has loaded them. */
 function selectListenedProjectIds(state) {
-  const projects = selectRecords(state, 'projects').filter(
-    (project) => isProjectActive(project) || project.id in state.partitions,
+  const projects = sortProjectsByAge(selectRecords(state, 'projects'));
+  const activeProjects = projects.filter(isProjectActive).slice(-MAX_LISTENED_PROJECT_COUNT);
+  const loadedClosedProjects = projects.filter(
+    (project) => !isProjectActive(project) && project.id in state.partitions,
   );
-  return sortItems(projects, (project) => project.createdAt)
-    .slice(-MAX_LISTENED_PROJECT_COUNT)
+  return [...activeProjects, ...loadedClosedProjects.reverse()]
+    .slice(0, MAX_LISTENED_PROJECT_COUNT)
     .map((project) => project.id);
 }
 
