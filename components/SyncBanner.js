@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { PAGE_MARGIN, SPACING, TOUCH_TARGET } from '../constants/layout';
 import { useSyncStatus, useUnsyncedCounts } from '../hooks/useSyncStatus';
-import { formatCount } from '../utils/text';
+import { describeFailedCount } from '../services/sync/unsyncedItems';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -20,9 +20,7 @@ function getContent({ isOffline, isStorageFull, waitingCount, failedCount }) {
       detail,
     };
   }
-  return failedCount > 0
-    ? { ...alert, message: `${formatCount(failedCount, 'change')} couldn’t sync` }
-    : null;
+  return failedCount > 0 ? { ...alert, message: describeFailedCount(failedCount) } : null;
 }
 
 /** Appears while offline or after a refusal, and opens Sync status. */

@@ -1,14 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 
+/** The modes of each fake, by setting name. */
+export const FAKE_MODES = {
+  mediaMode: ['normal', 'slow', 'failing', 'refusing'],
+  geocoderMode: ['normal', 'failing'],
+  billingMode: ['normal', 'pending', 'cancelled', 'failing', 'unavailable'],
+};
+
 /** The switches of the dev menu. Tests create their own. */
 export function createDevSettings() {
   return createStore(() => ({
     isOffline: false,
-    // 'normal', 'slow', 'failing' or 'refusing'
     mediaMode: 'normal',
-    // 'normal' or 'failing'
     geocoderMode: 'normal',
-    // 'normal', 'pending', 'cancelled', 'failing' or 'unavailable'
     billingMode: 'normal',
   }));
 }

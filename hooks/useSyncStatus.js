@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { countUnsyncedItems } from '../services/sync/unsyncedItems';
+import { useSelector } from './useRecords';
 import { useWorkspace } from './useSession';
 
 export function useSyncStatus(selector) {
@@ -10,13 +12,15 @@ export function useIsOffline() {
   return useSyncStatus((status) => status.isOffline);
 }
 
+/** The `uploads` argument of services/sync/unsyncedItems.js. */
+export function useUploads() {
+  const { media, services } = useWorkspace();
+  const jobs = useStore(media.uploads, (state) => state.jobs);
+  return { jobs, hasMediaStore: Boolean(services.mediaStore) };
+}
+
 /** How many commands and uploads are waiting, and how many have failed. */
 export function useUnsyncedCounts() {
-  const { store, media } = useWorkspace();
-  const outbox = useStore(store, (state) => state.outbox);
-  const jobs = Object.values(useStore(media.uploads, (state) => state.jobs));
-  const failedCount =
-    outbox.filter((entry) => entry.failure).length +
-    jobs.filter((job) => job.state === 'failed').length;
-  return { waitingCount: outbox.length + jobs.length - failedCount, failedCount };
+  const uploads = useUploads();
+  return useSelector((state) => countUnsyncedItems(state, uploads));
 }

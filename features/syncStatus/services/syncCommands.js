@@ -1,0 +1,86 @@
+import { COLLECTIONS } from '../../../domain/collections';
+import { updateRecord } from '../../../domain/records/changes';
+import { getPrimaryKey, hasMediaKey, selectMediaRecord } from '../../../services/media/uploadJobs';
+import { partitionByDependence } from '../../../services/sync/entryDependencies';
+import { toFileName } from '../../../utils/text';
+import { UserError } from '../../../utils/UserError';
+
+// `item` is as in services/sync/unsyncedItems.js.
+
+/** The later entries that cannot be sent without `entry`. */
+export function listDependentEntries(state, entry) {
+  const isRoot = (other) => other.sequence === entry.sequence;
+  return partitionByDependence(state.outbox, isRoot).dependent;
+}
+
+function listEntryJobs(media, entries) {
+  const records = entries.flatMap((entry) => entry.patches).map((patch) => patch.record);
+  return Object.values(media.uploads.getState().jobs).filter((job) =>
+    records.some((record) => hasMediaKey(record, job.key)),
+  );
+}
+
+/** The item's files that exist only on this phone, as `{ key, mime, name }`, without thumbnails. */
+export function listItemFiles({ media }, item) {
+  const jobs = item.jobs ?? listEntryJobs(media, [item.entry]);
+  return [...new Set(jobs.map(getPrimaryKey))].map((key) => {
+    const { mime, name } = jobs.find((job) => job.key === key) ?? jobs[0];
+    return { key, mime, name };
+  });
+}
+
+export async function shareItemFile({ media, services }, { key, mime, name }) {
+  const { files, sharing } = services.device;
+  const uri = await media.getUri(key);
+  if (!uri) throw new UserError('This file is no longer on this phone.');
+  const extension = key.slice(key.lastIndexOf('.'));
+  const title = name?.toLowerCase().endsWith(extension) ? name.slice(0, -extension.length) : name;
+  const fileName = `${toFileName(title ?? '') || 'Setout'}${extension}`;
+  await sharing.shareFile(await files.copyToTemporaryFile(uri, fileName), {
+    mime,
+    title: fileName,
+  });
+}
+
+export function syncNow({ sync, media }) {
+  media.resumeUploads();
+  return sync.resync();
+}
+
+export const canRetryItem = (item) =>
+  item.state === 'failed' && item.entry?.failure !== 'unreadable';
+
+export async function retryItems({ store, media }, items) {
+  for (const { entry, jobs = [] } of items) {
+    if (entry) await store.setEntryFailure(entry, null);
+    for (const job of jobs) await media.retryUpload(job.key);
+  }
+}
+
+async function discardEntry({ store, media }, entry) {
+  const dependentEntries = listDependentEntries(store.getState(), entry);
+  // The failed entry goes last: if the app is killed midway, it still holds the rest back.
+  for (const job of listEntryJobs(media, [entry, ...dependentEntries]))
+    await media.discardUpload(job.key);
+  await store.discardEntries(dependentEntries);
+  await store.discardEntries([entry]);
+}
+
+/** Without its file the record would show as pending on every phone, so it goes too. */
+async function discardUploads({ store, media }, { id: key, label, jobs }) {
+  await store.commit((state) => {
+    const { collection, record } = selectMediaRecord(state, key) ?? {};
+    const fields = COLLECTIONS[collection]?.fields.deleted
+      ? { deleted: true }
+      : { storageKey: null };
+    return {
+      label: `Discard: ${label}`,
+      changes: record ? [updateRecord(collection, record, fields)] : [],
+    };
+  });
+  for (const job of jobs) await media.discardUpload(job.key);
+}
+
+export function discardItem(workspace, item) {
+  return item.entry ? discardEntry(workspace, item.entry) : discardUploads(workspace, item);
+}
