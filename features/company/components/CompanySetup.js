@@ -12,6 +12,7 @@ import { useWorkspace } from '../../../hooks/useSession';
 import { useIsOffline } from '../../../hooks/useSyncStatus';
 import AccountScreen from '../../accounts/components/AccountScreen';
 import SignOutButton from '../../syncStatus/components/SignOutButton';
+import UnsyncedNotice from '../../syncStatus/components/UnsyncedNotice';
 import { createCompany } from '../services/companyCommands';
 import CompanyFields, { COMPANY_FIELD_NAMES } from './CompanyFields';
 import LogoField from './LogoField';
@@ -41,6 +42,7 @@ export default function CompanySetup() {
   });
   return (
     <AccountScreen title="Your company" subtitle="You can change any of this later.">
+      <UnsyncedNotice />
       {!ownerName && (
         <FormTextField
           form={form}
