@@ -32,6 +32,8 @@ export function createPatches(state, changes, now) {
 
   for (const change of changes) {
     const { collection, id, projectId } = change;
+    if (!companyId && COLLECTIONS[collection].readers !== 'self')
+      throw new UserError('Your company is no longer available on this phone.');
     const key = getRecordKey(collection, id);
     const existing = changedRecords.get(key) ?? selectTable(state, collection, projectId)[id];
     if (existing && existing[COLLECTIONS[collection].ownerField] !== uid) {
