@@ -5,6 +5,10 @@ import { HOUR_MS, MINUTE_MS } from './timeEntries';
 
 export const LONG_TIMER_MS = 12 * HOUR_MS;
 
+export const INVALID_END_MESSAGE = 'The end must be after the start.';
+
+export const hasValidEnd = ({ start, end }) => end === null || end > start;
+
 const groupEntriesByOwner = memoizeByReference((table) =>
   groupItems(listLiveRecords(table), (entry) => entry.ownerId),
 );

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 
 export const documents = {
   /** Resolves to `[{ uri, name, mime, size }]`, empty when cancelled. */
@@ -8,7 +9,8 @@ export const documents = {
       uri,
       name,
       mime: mimeType ?? 'application/octet-stream',
-      size,
+      // Some Android document providers report no size.
+      size: size ?? new File(uri).size,
     }));
   },
 };

@@ -1,5 +1,7 @@
 import { createRecord, updateRecord } from '../../../domain/records/changes';
-import { selectRecord } from '../../../domain/records/selectors';
+import { selectRecord, selectRecords } from '../../../domain/records/selectors';
+import { getFormatters } from '../../../hooks/useFormatters';
+import { formatShoppingList } from './materialLists';
 
 export function addMaterial({ store }, project, { name, qty, unit }) {
   return store.commit({
@@ -24,4 +26,10 @@ export function togglePurchased({ store }, material) {
       changes: [updateRecord('materialItems', material, { purchased })],
     };
   });
+}
+
+export function shareShoppingList({ store, services }, project) {
+  const { locale, sharing } = services.device;
+  const materials = selectRecords(store.getState(), 'materialItems', project.id);
+  return sharing.shareText(formatShoppingList(project, materials, getFormatters(locale)));
 }

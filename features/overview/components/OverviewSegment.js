@@ -1,4 +1,18 @@
-// UNIMPLEMENTED
-export default function OverviewSegment() {
-  return null;
+import ScrollContent from '../../../components/ScrollContent';
+import PhotoSection from '../../photos/components/PhotoSection';
+import TimerPanel from '../../time/components/TimerPanel';
+import ListLinks from './ListLinks';
+import NotesSection from './NotesSection';
+import ParticipantSection from './ParticipantSection';
+
+export default function OverviewSegment({ project }) {
+  return (
+    <ScrollContent gap="xs">
+      <TimerPanel project={project} />
+      <PhotoSection project={project} />
+      <ParticipantSection project={project} />
+      <ListLinks projectId={project.id} />
+      <NotesSection project={project} />
+    </ScrollContent>
+  );
 }

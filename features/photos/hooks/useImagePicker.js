@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import MenuSheet from '../../../components/sheets/MenuSheet';
 import PermissionSheet from '../../../components/sheets/PermissionSheet';
-import { useCommand } from '../../../hooks/useCommand';
+import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
 import { pickImages } from '../services/imagePicking';
 
 /**
@@ -9,17 +9,12 @@ import { pickImages } from '../services/imagePicking';
  * Render `sheet`: it is the menu that `chooseSource` opens, or a denied permission's explanation.
  */
 export function useImagePicker({ title, allowsMultiple = false, photoProjectId, onPick }) {
-  const pick = useCommand(pickImages);
-  const isPicking = useRef(false);
+  const [pick] = useExclusiveCommand(pickImages);
   const [isChoosing, setIsChoosing] = useState(false);
   const [deniedPermission, setDeniedPermission] = useState(null);
 
   async function openSource(source) {
-    // A second tap can arrive before the system picker covers the button.
-    if (isPicking.current) return;
-    isPicking.current = true;
     const { value: result } = await pick({ source, allowsMultiple, photoProjectId });
-    isPicking.current = false;
     if (result?.deniedPermission) setDeniedPermission(result.deniedPermission);
     if (result?.uris.length > 0) await onPick(result);
   }

@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react';
+import Button from '../../../components/Button';
+import CardList from '../../../components/CardList';
+import EmptyState from '../../../components/EmptyState';
+import ProjectSubscreen from '../../../components/ProjectSubscreen';
+import MenuSheet from '../../../components/sheets/MenuSheet';
+import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
+import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
+import { useProjectAccess } from '../../../hooks/useProjectAccess';
+import { useRecords } from '../../../hooks/useRecords';
+import { sortItems } from '../../../utils/collections';
+import { pickAndAddFiles, shareFile } from '../services/fileCommands';
+import FileRow from './FileRow';
+import RenameFileSheet from './RenameFileSheet';
+
+export default function FileList({ project }) {
+  const { canManage } = useProjectAccess(project);
+  const records = useRecords('files', project.id);
+  const files = useMemo(() => sortItems(records, (file) => -file.createdAt), [records]);
+  const [addFiles, isAdding] = useExclusiveCommand(pickAndAddFiles);
+  const [share, isSharing] = useExclusiveCommand(shareFile);
+  const deleteWithUndo = useDeleteWithUndo();
+  const [sharedFileId, setSharedFileId] = useState(null);
+  const [menuFile, setMenuFile] = useState(null);
+  const [renamedFile, setRenamedFile] = useState(null);
+
+  function openFile(file) {
+    if (!isSharing) setSharedFileId(file.id);
+    share(file);
+  }
+
+  const listActions = (file) => [
+    { label: 'Open or share', icon: 'share-outline', onPress: () => openFile(file) },
+    { label: 'Rename', icon: 'create-outline', onPress: () => setRenamedFile(file) },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => deleteWithUndo('files', file, file.name),
+    },
+  ];
+
+  return (
+    <ProjectSubscreen
+      project={project}
+      title="Files"
+      footer={
+        canManage && (
+          <Button
+            label="Add files"
+            icon="add"
+            isBusy={isAdding}
+            onPress={() => addFiles(project)}
+          />
+        )
+      }
+    >
+      <CardList
+        items={files}
+        renderRow={(file) => (
+          <FileRow
+            file={file}
+            isOpening={isSharing && file.id === sharedFileId}
+            onOpen={openFile}
+            onShowOptions={canManage && setMenuFile}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="folder-open-outline"
+            title="No files"
+            message={
+              canManage
+                ? 'Keep drawings, data sheets and certificates with the job, up to 100 MB each.'
+                : 'Drawings and certificates for this job appear here.'
+            }
+          />
+        }
+      />
+      {menuFile && (
+        <MenuSheet
+          title={menuFile.name}
+          actions={listActions(menuFile)}
+          onClose={() => setMenuFile(null)}
+        />
+      )}
+      {renamedFile && <RenameFileSheet file={renamedFile} onClose={() => setRenamedFile(null)} />}
+    </ProjectSubscreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { ActivityIndicator } from 'react-native';
+import IconButton from '../../../components/IconButton';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import SyncBadge from '../../../components/SyncBadge';
+import TextButton from '../../../components/TextButton';
+import UploadBadge from '../../../components/UploadBadge';
+import { COLORS } from '../../../constants/colors';
+import { useCommand } from '../../../hooks/useCommand';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useUploadState } from '../../../hooks/useMedia';
+import { toDateString } from '../../../utils/dates';
+import { joinCaption } from '../../../utils/text';
+import { retryFileUpload } from '../services/fileCommands';
+import { formatFileSize, getFileType } from '../services/fileTypes';
+
+function FileStatus({ file, uploadState, isOpening }) {
+  if (isOpening) return <ActivityIndicator aria-label="Opening" color={COLORS.accent} />;
+  if (uploadState === 'uploaded') return <SyncBadge collection="files" id={file.id} />;
+  return uploadState === 'pending' ? <UploadBadge record={file} /> : null;
+}
+
+export default function FileRow({ file, isOpening, onOpen, onShowOptions }) {
+  const formatters = useFormatters();
+  const uploadState = useUploadState(file);
+  const retryUpload = useCommand(retryFileUpload);
+  const { label, icon, tone } = getFileType(file.name);
+  const hasFailed = uploadState === 'failed';
+  const detail = hasFailed
+    ? 'Upload failed'
+    : formatters.formatRelativeDate(toDateString(file.createdAt));
+  return (
+    <ListRow
+      title={file.name}
+      subtitle={joinCaption(label, formatFileSize(file.size, formatters), detail)}
+      subtitleColor={hasFailed ? 'danger' : 'muted'}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<FileStatus file={file} uploadState={uploadState} isOpening={isOpening} />}
+      trailingControl={
+        (hasFailed || onShowOptions) && (
+          <>
+            {hasFailed && <TextButton label="Retry" onPress={() => retryUpload(file)} />}
+            {onShowOptions && (
+              <IconButton
+                icon="ellipsis-horizontal"
+                label={`Options for ${file.name}`}
+                color="secondary"
+                onPress={() => onShowOptions(file)}
+              />
+            )}
+          </>
+        )
+      }
+      onPress={() => onOpen(file)}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../../components/Button';
+import CardList from '../../../components/CardList';
+import EmptyState from '../../../components/EmptyState';
+import ProjectSubscreen from '../../../components/ProjectSubscreen';
+import Row from '../../../components/Row';
+import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
+import { useProjectAccess } from '../../../hooks/useProjectAccess';
+import { useRecords } from '../../../hooks/useRecords';
+import { shareShoppingList } from '../services/materialCommands';
+import { splitByPurchase } from '../services/materialLists';
+import MaterialRow from './MaterialRow';
+import MaterialSheet from './MaterialSheet';
+
+const createSection = (title, materials) =>
+  materials.length === 0
+    ? []
+    : [{ id: title, sectionHeader: { title, detail: materials.length } }, ...materials];
+
+export default function MaterialList({ project }) {
+  const { canManage } = useProjectAccess(project);
+  const materials = useRecords('materialItems', project.id);
+  const { toBuy, bought } = useMemo(() => splitByPurchase(materials), [materials]);
+  const [shareList] = useExclusiveCommand(shareShoppingList);
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedMaterial, setEditedMaterial] = useState(null);
+
+  const footer = (canManage || toBuy.length > 0) && (
+    <Row>
+      {toBuy.length > 0 && (
+        <Button
+          label="Share list"
+          icon="share-outline"
+          variant="secondary"
+          style={styles.button}
+          onPress={() => shareList(project)}
+        />
+      )}
+      {canManage && (
+        <Button
+          label="Add"
+          aria-label="Add material"
+          icon="add"
+          style={styles.button}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <ProjectSubscreen project={project} title="Materials" footer={footer}>
+      <CardList
+        items={[...createSection('To buy', toBuy), ...createSection('Bought', bought)]}
+        renderRow={(material) => (
+          <MaterialRow material={material} onEdit={canManage && setEditedMaterial} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="cart-outline"
+            tone="purple"
+            title="No materials"
+            message={
+              canManage
+                ? 'List what the job needs, tick it off as you buy, and send the rest to your merchant.'
+                : 'What this job needs appears here.'
+            }
+          />
+        }
+      />
+      {isAdding && <MaterialSheet project={project} onClose={() => setIsAdding(false)} />}
+      {editedMaterial && (
+        <MaterialSheet material={editedMaterial} onClose={() => setEditedMaterial(null)} />
+      )}
+    </ProjectSubscreen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import Avatar from '../../../components/Avatar';
+import Card from '../../../components/Card';
+import IconButton from '../../../components/IconButton';
+import ListRow from '../../../components/ListRow';
+import Section from '../../../components/Section';
+import TextButton from '../../../components/TextButton';
+import { useContactActions } from '../../../hooks/useContactActions';
+import { useProjectAccess } from '../../../hooks/useProjectAccess';
+import { useDeepSelector } from '../../../hooks/useDeepSelector';
+import { selectParticipants } from '../services/participants';
+import AssignSheet from './AssignSheet';
+import ContactSheet from './ContactSheet';
+
+const PREVIEW_COUNT = 3;
+
+function ParticipantRow({ person, onPress }) {
+  const { startCall } = useContactActions();
+  const { kind, name, role, phone, email } = person;
+  const isReachable = Boolean(phone || email);
+  return (
+    <ListRow
+      title={name}
+      subtitle={isReachable ? role : `${role} · No phone or email`}
+      leading={<Avatar name={name} tone={kind === 'client' ? 'orange' : undefined} />}
+      hasChevron={isReachable && !phone}
+      trailingControl={
+        Boolean(phone) && (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${name}`}
+            color="accent"
+            onPress={() => startCall(phone)}
+          />
+        )
+      }
+      onPress={isReachable ? onPress : undefined}
+    />
+  );
+}
+
+export default function ParticipantSection({ project }) {
+  const { canManage } = useProjectAccess(project);
+  const people = useDeepSelector((state) => selectParticipants(state, project));
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isAssigning, setIsAssigning] = useState(false);
+  const [contact, setContact] = useState(null);
+  const shownPeople = isExpanded ? people : people.slice(0, PREVIEW_COUNT);
+  return (
+    <Section
+      title="Participants"
+      detail={people.length}
+      action={
+        canManage && {
+          label: 'Add',
+          accessibilityLabel: 'Assign team',
+          onPress: () => setIsAssigning(true),
+        }
+      }
+    >
+      <Card>
+        {shownPeople.map((person) => (
+          <ParticipantRow key={person.id} person={person} onPress={() => setContact(person)} />
+        ))}
+        {shownPeople.length < people.length && (
+          <TextButton label={`Show all ${people.length}`} onPress={() => setIsExpanded(true)} />
+        )}
+      </Card>
+      {isAssigning && <AssignSheet project={project} onClose={() => setIsAssigning(false)} />}
+      {contact && (
+        <ContactSheet project={project} person={contact} onClose={() => setContact(null)} />
+      )}
+    </Section>
+  );
+}

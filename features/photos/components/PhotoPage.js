@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Icon from '../../../components/Icon';
+import Text from '../../../components/Text';
+import ZoomableView from '../../../components/ZoomableView';
+import { COLORS } from '../../../constants/colors';
+import { SPACING } from '../../../constants/layout';
+import { useMediaUri } from '../../../hooks/useMedia';
+
+/** One zoomable photo. Its thumbnail shows until the full image is on the phone. */
+export default function PhotoPage({ photo, onZoomChange }) {
+  const image = useMediaUri(photo.storageKey, photo.uploadState);
+  const thumbnail = useMediaUri(photo.thumbnailKey, photo.uploadState);
+  const uri = image.uri ?? thumbnail.uri;
+
+  if (uri) {
+    return (
+      <ZoomableView onZoomChange={onZoomChange}>
+        <Image
+          source={{ uri }}
+          accessibilityLabel={photo.caption || 'Site photo'}
+          contentFit="contain"
+          // A bitmap scaled down to the screen would blur when zoomed.
+          allowDownscaling={false}
+          style={styles.image}
+        />
+      </ZoomableView>
+    );
+  }
+  return (
+    <View style={styles.placeholder}>
+      {image.isLoading ? (
+        <ActivityIndicator aria-label="Loading photo" color={COLORS.onNavy} />
+      ) : (
+        <>
+          <Icon name="cloud-offline-outline" size={32} color="onNavyMuted" />
+          <Text color="onNavyMuted" align="center">
+            {photo.uploadState === 'uploaded'
+              ? 'This photo downloads when you have signal.'
+              : 'This photo hasn’t been uploaded yet.'}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { flex: 1 },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
+});

@@ -1,0 +1,89 @@
+import { createMediaKey } from '../../../domain/mediaKeys';
+import { createRecord, updateRecord } from '../../../domain/records/changes';
+import { selectRecord } from '../../../domain/records/selectors';
+import { toDateString } from '../../../utils/dates';
+import { formatCount } from '../../../utils/text';
+import { UserError } from '../../../utils/UserError';
+import { shareMedia } from '../../files/services/shareMedia';
+import { takeInterruptedPick } from './imagePicking';
+
+const IMAGE_MAX_SIZE = 2048;
+const THUMBNAIL_MAX_SIZE = 480;
+const MIME = 'image/jpeg';
+
+async function resizePhoto(images, uri) {
+  const image = await images.resizeImage(uri, { maxSize: IMAGE_MAX_SIZE });
+  const thumbnail = await images.resizeImage(image.uri, { maxSize: THUMBNAIL_MAX_SIZE });
+  return { image, thumbnail };
+}
+
+function savePhoto({ store, media }, project, { image, thumbnail, takenAt }) {
+  const createKey = () =>
+    createMediaKey(store.getState(), { projectId: project.id, extension: 'jpg' });
+  const fields = {
+    projectId: project.id,
+    storageKey: createKey(),
+    thumbnailKey: createKey(),
+    takenAt,
+  };
+  // The thumbnail uploads first, because other phones fetch it once the image is marked uploaded.
+  return media.commitWithFiles(
+    { label: `Add photo to “${project.title}”`, changes: [createRecord('photos', fields)] },
+    [
+      { key: fields.thumbnailKey, uri: thumbnail.uri, mime: MIME },
+      { key: fields.storageKey, uri: image.uri, mime: MIME },
+    ],
+  );
+}
+
+/**
+ * Adds the images of a pick result. Each is its own commit, so it shows as soon as it is ready and
+ * an unreadable one loses none of the others.
+ */
+export async function addPhotos(workspace, project, { uris, captureTimes = {} }) {
+  let unreadableCount = 0;
+  for (const uri of uris) {
+    const [{ value }] = await Promise.allSettled([
+      resizePhoto(workspace.services.device.images, uri),
+    ]);
+    if (value) {
+      await savePhoto(workspace, project, { ...value, takenAt: captureTimes[uri] ?? Date.now() });
+    } else {
+      unreadableCount += 1;
+    }
+  }
+  if (unreadableCount === 0) return;
+  const outcome = unreadableCount < uris.length ? 'The rest were added.' : 'Try again.';
+  throw new UserError(`${formatCount(unreadableCount, 'photo')} couldn’t be read. ${outcome}`);
+}
+
+export function updatePhoto({ store }, photo, fields) {
+  return store.commit({
+    label: 'Edit photo caption',
+    changes: [updateRecord('photos', photo, fields)],
+  });
+}
+
+export async function retryPhotoUpload({ media }, photo) {
+  await media.retryUpload(photo.thumbnailKey);
+  await media.retryUpload(photo.storageKey);
+}
+
+export function sharePhoto(workspace, project, photo) {
+  return shareMedia(workspace, {
+    storageKey: photo.storageKey,
+    mime: MIME,
+    baseName: photo.caption || `${project.title} ${toDateString(photo.takenAt)}`,
+    extension: 'jpg',
+  });
+}
+
+/** Adds the photos of an interrupted pick. Resolves to their project, or to null without any. */
+export async function recoverInterruptedPhotos(workspace) {
+  const interrupted = await takeInterruptedPick(workspace);
+  if (!interrupted) return null;
+  const project = selectRecord(workspace.store.getState(), 'projects', interrupted.projectId);
+  if (!project) throw new UserError('Your last photo wasn’t saved: its project is no longer here.');
+  await addPhotos(workspace, project, interrupted.pick);
+  return project;
+}

@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Avatar from '../../../components/Avatar';
+import ListRow from '../../../components/ListRow';
+import SyncBadge from '../../../components/SyncBadge';
+import Text from '../../../components/Text';
+import { formatDuration } from '../../../domain/timeEntries';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useMemberName } from '../../../hooks/useRecords';
+import { toDateString } from '../../../utils/dates';
+import { joinCaption } from '../../../utils/text';
+import TimerClock from './TimerClock';
+
+function formatPeriod({ start, end }, { formatTime, formatDateTime }) {
+  if (end === null) return `Since ${formatTime(start)}`;
+  const format = toDateString(start) === toDateString(end) ? formatTime : formatDateTime;
+  return `${format(start)} – ${format(end)}`;
+}
+
+/** `durationMinutes` is the part of `entry` on the day that it is listed under. */
+function TimeEntryRow({ entry, durationMinutes, onEdit }) {
+  const memberName = useMemberName(entry.ownerId);
+  const period = formatPeriod(entry, useFormatters());
+  return (
+    <ListRow
+      title={memberName}
+      subtitle={joinCaption(period, entry.note)}
+      leading={<Avatar name={memberName} size={32} />}
+      trailing={
+        <View style={styles.trailing}>
+          {entry.end === null ? (
+            <TimerClock start={entry.start} variant="chip" weight="semibold" color="success" />
+          ) : (
+            <Text variant="chip" weight="semibold" isTabular>
+              {formatDuration(durationMinutes)}
+            </Text>
+          )}
+          <SyncBadge collection="timeEntries" id={entry.id} />
+        </View>
+      }
+      onPress={onEdit ? () => onEdit(entry) : undefined}
+    />
+  );
+}
+
+export default memo(TimeEntryRow);
+
+const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: 2 } });
