@@ -1,4 +1,5 @@
-// UNIMPLEMENTED
+import CalendarTab from '../features/calendar/components/CalendarTab';
+
 export default function CalendarScreen() {
-  return null;
+  return <CalendarTab />;
 }

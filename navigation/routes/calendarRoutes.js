@@ -1,1 +1,3 @@
-export const memberRoutes = {};
+import EventFormScreen from '../../screens/EventFormScreen';
+
+export const memberRoutes = { EventForm: EventFormScreen };

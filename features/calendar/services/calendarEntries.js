@@ -1,0 +1,88 @@
+import { getEventDates } from '../../../domain/events';
+import { selectRecords, selectTable } from '../../../domain/records/selectors';
+import { isProjectActive } from '../../../domain/stages';
+import { indexNewestUpdates } from '../../../domain/statusUpdates';
+import { memoizeByReference } from '../../../utils/memoizeByReference';
+
+// An entry is `{ id, kind, record, projectId, firstDate, lastDate }`, plus `isDone` on a finished
+// task. Entries are cached per table, so a change converts only its own project's records again.
+
+/** In the order that they appear within a day. A deadline is overdue once its day has passed. */
+export const ENTRY_KINDS = {
+  event: { icon: 'calendar-outline', tone: 'blue' },
+  projectStart: { icon: 'play-outline', tone: 'orange' },
+  projectDue: { icon: 'flag-outline', tone: 'red', isDeadline: true },
+  task: { icon: 'checkbox-outline', tone: 'green', isDeadline: true, collection: 'tasks' },
+  permit: {
+    icon: 'shield-checkmark-outline',
+    tone: 'yellow',
+    isDeadline: true,
+    collection: 'permits',
+  },
+  booking: { icon: 'hammer-outline', tone: 'purple', collection: 'resources' },
+};
+
+function createEntry(kind, record, firstDate, lastDate = firstDate) {
+  const { id, projectId = id } = record;
+  return { id: `${kind}:${id}`, kind, record, projectId, firstDate, lastDate };
+}
+
+const listEventEntries = memoizeByReference((events) =>
+  events.map((event) => {
+    const { firstDate, lastDate } = getEventDates(event);
+    return createEntry('event', event, firstDate, lastDate);
+  }),
+);
+
+const listTaskEntries = memoizeByReference((tasks) =>
+  memoizeByReference((statusUpdateTable) => {
+    const updates = indexNewestUpdates(statusUpdateTable);
+    return tasks
+      .filter((task) => task.due)
+      .map((task) => ({
+        ...createEntry('task', task, task.due),
+        isDone: updates.get(task.id)?.status === 'done',
+      }));
+  }),
+);
+
+const listPermitEntries = memoizeByReference((permits) =>
+  permits
+    .filter((permit) => permit.expiry && permit.status !== 'rejected')
+    .map((permit) => createEntry('permit', permit, permit.expiry)),
+);
+
+const listBookingEntries = memoizeByReference((bookings) =>
+  bookings.map((booking) => createEntry('booking', booking, booking.from, booking.to)),
+);
+
+function listActiveProjectEntries(state, project) {
+  const getRecords = (collection) => selectRecords(state, collection, project.id);
+  return [
+    createEntry('projectStart', project, project.startDate),
+    ...(project.dueDate ? [createEntry('projectDue', project, project.dueDate)] : []),
+    ...listEventEntries(getRecords('events')),
+    ...listTaskEntries(getRecords('tasks'))(selectTable(state, 'statusUpdates', project.id)),
+    ...listPermitEntries(getRecords('permits')),
+    ...listBookingEntries(getRecords('resources')),
+  ];
+}
+
+/** Every calendar entry, unordered. A closed project keeps only the events that have not ended. */
+export function selectCalendarEntries(state, currentDate) {
+  const projects = selectTable(state, 'projects');
+  const projectEntries = Object.keys(state.partitions).flatMap((id) => {
+    const project = projects[id];
+    if (!project || project.deleted) return [];
+    if (isProjectActive(project)) return listActiveProjectEntries(state, project);
+    const entries = listEventEntries(selectRecords(state, 'events', id));
+    return entries.filter((entry) => entry.lastDate >= currentDate);
+  });
+  return listEventEntries(selectRecords(state, 'events')).concat(projectEntries);
+}
+
+export function isEntryOverdue(entry, currentDate) {
+  return (
+    entry.lastDate < currentDate && !entry.isDone && ENTRY_KINDS[entry.kind].isDeadline === true
+  );
+}
