@@ -1,8 +1,14 @@
 const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
 const { runWithEmulators } = require('./support/runWithEmulators');
 
 // Phones keep their own copy of the data, so the emulators must keep theirs between runs.
 const DATA_DIRECTORY = '.dev-data';
+
+// The export on exit finds its emulators through a file in TMPDIR, which a test run would replace.
+process.env.TMPDIR = path.join(os.tmpdir(), 'setout-dev');
+fs.mkdirSync(process.env.TMPDIR, { recursive: true });
 
 const isLan = process.argv.includes('--lan');
 const importArguments = fs.existsSync(DATA_DIRECTORY) ? ['--import', DATA_DIRECTORY] : [];
