@@ -33,6 +33,7 @@ export default function CardList({ items, renderRow, ...props }) {
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       {...props}
     />
   );

@@ -6,6 +6,7 @@ export default function ScrollContent({ gap = 'md', contentStyle, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       style={styles.scroll}
       contentContainerStyle={[styles.content, { gap: SPACING[gap] }, contentStyle]}
       {...props}

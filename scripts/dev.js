@@ -13,7 +13,7 @@ fs.mkdirSync(process.env.TMPDIR, { recursive: true });
 const isLan = process.argv.includes('--lan');
 const importArguments = fs.existsSync(DATA_DIRECTORY) ? ['--import', DATA_DIRECTORY] : [];
 
-runWithEmulators(`node scripts/seed.js && expo start dev --go ${isLan ? '--lan' : '--localhost'}`, {
+runWithEmulators(`node scripts/serveApp.js ${isLan ? '--lan' : '--localhost'}`, {
   host: isLan ? '0.0.0.0' : undefined,
   usesConfiguredPorts: true,
   firebaseArguments: [...importArguments, `--export-on-exit=${DATA_DIRECTORY}`],

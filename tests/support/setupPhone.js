@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 configure({ asyncUtilTimeout: 30000 });
 
@@ -13,10 +14,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+const mockRenderScrollView = (props) => <ScrollView {...props} />;
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
+  useBottomSheetScrollableCreator: () => mockRenderScrollView,
 }));
 
 // FlashList's own jestSetup also replaces FlashList with an export that 2.0.2 does not have.
