@@ -34,6 +34,7 @@ export default function PhotoPager({ ref, photos, index, onIndexChange }) {
           ref={list}
           horizontal
           pagingEnabled
+          aria-label="Photos"
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
           scrollEnabled={zoomedPhotoId !== photos[index].id}

@@ -1,0 +1,161 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { selectRecords } from '../../../domain/records/selectors';
+import { memberRoutes } from '../../../navigation/routes/overviewRoutes';
+import {
+  buildServerRecord,
+  COLLABORATOR_ID,
+} from '../../../tests/support/createLocalWorkspace';
+import {
+  createComponentWorkspace,
+  renderWithWorkspace,
+} from '../../../tests/support/renderWithWorkspace';
+import { fillField, pressControl } from '../../../tests/support/userActions';
+import OverviewSegment from './OverviewSegment';
+
+/** Renders the overview of a project with one checklist item and `photoCount` photos by the owner. */
+async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
+  const workspace = await createComponentWorkspace({ uid });
+  const project = await workspace.receiveProject({ stage, clientPhone: '0117 496 0142' });
+  const projectId = project.id;
+  await workspace.store.loadProjects([projectId]);
+  const { id } = await workspace.receive('checklists', { projectId, kind: 'general', title: 'Fix' });
+  const item = { projectId, checklistId: id, text: 'Grommets in', position: 0 };
+  await workspace.receive('checklistItems', item);
+  const photos = Array.from({ length: photoCount }, (_, index) =>
+    buildServerRecord('photos', {
+      projectId,
+      storageKey: `${index}.jpg`,
+      thumbnailKey: `${index}-small.jpg`,
+      takenAt: Date.now() - index * 1000,
+      caption: `Wall ${index}`,
+      uploadState: 'uploaded',
+    }),
+  );
+  await workspace.receiveRecords('photos', photos);
+  await renderWithWorkspace(<OverviewSegment project={project} />, workspace, memberRoutes);
+  return {
+    device: workspace.services.device,
+    listRecords: (collection) => selectRecords(workspace.store.getState(), collection, projectId),
+  };
+}
+
+test('the client can be texted', async () => {
+  const { device } = await renderOverview();
+  await pressControl(/Elm Road Lettings.*Client/);
+  await pressControl(/^Text/);
+  expect(device.links.openUrl).toHaveBeenCalledWith('sms:01174960142');
+});
+
+describe('with the camera denied', () => {
+  let overview;
+
+  beforeEach(async () => {
+    overview = await renderOverview();
+    overview.device.images.takePhoto.mockResolvedValue({ uris: [], deniedPermission: 'camera' });
+    await pressControl('Take a photo');
+  });
+
+  test('the explanation links to Settings', async () => {
+    await pressControl('Open Settings');
+    expect(overview.device.links.openSettings).toHaveBeenCalled();
+  });
+
+  test('the library still works', async () => {
+    await pressControl('Close');
+    await pressControl('Choose from library');
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  });
+});
+
+describe('photos', () => {
+  test('a gallery of 1,000 mounts only those near the screen', async () => {
+    await renderOverview({ photoCount: 1000 });
+    await pressControl('See all photos');
+    const tiles = await screen.findAllByLabelText(/^Photo: /);
+    expect(tiles.length).toBeLessThan(100);
+  });
+
+  test('swiping shows the next photo’s caption', async () => {
+    await renderOverview({ photoCount: 2 });
+    await pressControl('Photo: Wall 0');
+    const size = { width: 390, height: 600 };
+    await act(async () =>
+      fireEvent(screen.getByTestId('photo-pager'), 'layout', { nativeEvent: { layout: size } }),
+    );
+
+    await act(async () =>
+      fireEvent.scroll(screen.getByLabelText('Photos'), {
+        nativeEvent: { contentOffset: { x: 390 }, contentSize: size, layoutMeasurement: size },
+      }),
+    );
+
+    expect(screen.getByText('Wall 1')).toBeOnTheScreen();
+  });
+
+  test('a caption is saved', async () => {
+    await renderOverview({ photoCount: 1 });
+    await pressControl('Photo: Wall 0');
+    await pressControl('Caption');
+    await fillField('What it shows', 'Cooker point');
+    await pressControl('Save');
+    expect(await screen.findByText('Cooker point')).toBeOnTheScreen();
+  });
+
+  test('a deleted photo comes back with Undo', async () => {
+    await renderOverview({ photoCount: 1 });
+    await pressControl('Photo: Wall 0');
+    await pressControl('Delete');
+    await screen.findByText('No photos left');
+    await pressControl('Undo');
+    expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+  });
+
+  test('someone else’s photo can be shared but not deleted', async () => {
+    await renderOverview({ uid: COLLABORATOR_ID, photoCount: 1 });
+    await pressControl('Photo: Wall 0');
+    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+});
+
+test('an item that a collaborator ticks shows who and when', async () => {
+  await renderOverview({ uid: COLLABORATOR_ID });
+  await pressControl(/^Checklists/);
+  await pressControl('Grommets in', 'checkbox');
+  expect(await screen.findByText(/^Jamie Moss · Today, \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('several materials are added in a row, each starting from an empty form', async () => {
+  const { listRecords } = await renderOverview();
+  await pressControl(/^Materials/);
+  await pressControl('Add material');
+
+  await fillField('Material', 'LED strip');
+  await fillField('Quantity', '4,5');
+  await pressControl('m');
+  await pressControl('Add to list');
+  await fillField('Material', 'Cooker switch');
+  await pressControl('Add to list');
+
+  expect(listRecords('materialItems')).toMatchObject([
+    { name: 'LED strip', qty: 4.5, unit: 'm' },
+    { name: 'Cooker switch', qty: 1, unit: 'each' },
+  ]);
+});
+
+test.each([
+  ['Checklists', 'New checklist'],
+  ['Materials', 'Add material'],
+  ['Files', 'Add files'],
+])('a collaborator’s %s screen has no “%s”', async (title, buttonName) => {
+  await renderOverview({ uid: COLLABORATOR_ID });
+  await pressControl(new RegExp(`^${title}`));
+  await screen.findByRole('heading', { name: title });
+  expect(screen.queryByRole('button', { name: buttonName })).toBeNull();
+});
+
+test('a closed project offers no timer, camera or edit', async () => {
+  await renderOverview({ stage: 'closed' });
+  const name = /Start timer|Take a photo|Assign team|Edit job notes/;
+  expect(screen.queryAllByRole('button', { name })).toEqual([]);
+});
