@@ -1,14 +1,23 @@
 import { StyleSheet } from 'react-native';
-import { PAGE_MARGIN } from '../constants/layout';
+import { PAGE_MARGIN, SPACING } from '../constants/layout';
 import Footer from './Footer';
 import Notice from './Notice';
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
+import Text from './Text';
 
 /** The frame of a list that opens from a project's dashboard. `footer` holds its actions, if any. */
 export default function ProjectSubscreen({ project, title, footer, children }) {
+  const header = (
+    <>
+      <ScreenHeader title={title} />
+      <Text variant="caption" numberOfLines={1} style={styles.caption}>
+        {project.title}
+      </Text>
+    </>
+  );
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen header={header}>
       {project.stage === 'closed' && (
         <Notice
           icon="lock-closed-outline"
@@ -22,4 +31,7 @@ export default function ProjectSubscreen({ project, title, footer, children }) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { margin: PAGE_MARGIN, marginBottom: 0 } });
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.sm },
+  notice: { margin: PAGE_MARGIN, marginBottom: 0 },
+});

@@ -6,7 +6,7 @@ import { selectRunningEntry } from '../../domain/timers';
 import * as checklists from '../../features/checklists/services/checklistCommands';
 import { pickAndAddFiles, renameFile } from '../../features/files/services/fileCommands';
 import * as materials from '../../features/materials/services/materialCommands';
-import { toggleAssignee, updateProjectNotes } from '../../features/overview/services/overviewCommands';
+import { setAssigned, updateProjectNotes } from '../../features/overview/services/overviewCommands';
 import * as photos from '../../features/photos/services/photoCommands';
 import * as time from '../../features/time/services/timeCommands';
 import { createMediaDevice } from '../support/device/createMediaDevice';
@@ -55,7 +55,7 @@ test('the rules accept the owner’s checklists, materials, files, notes and ass
   await pickAndAddFiles(owner, project);
   await renameFile(owner, await waitForRecord(owner, 'files', isUploaded), 'Ground floor');
   await updateProjectNotes(owner, project, { accessNotes: 'Side gate' });
-  await toggleAssignee(owner, project, collaborator.uid);
+  await setAssigned(owner, project, collaborator.uid, false);
 
   expect(await listRefusedLabels(owner)).toEqual([]);
 });
@@ -68,7 +68,9 @@ test('the rules accept a collaborator’s photos and hours', async () => {
   const photo = await waitForRecord(workspace, 'photos', isUploaded);
   await photos.updatePhoto(workspace, photo, { caption: 'Cooker point' });
   await time.addTimeEntry(workspace, project, { start: end - HOUR_MS, end });
-  await time.updateTimeEntry(workspace, await waitForRecord(workspace, 'timeEntries'), { note: 'A' });
+  await time.updateTimeEntry(workspace, await waitForRecord(workspace, 'timeEntries'), {
+    note: 'A',
+  });
 
   expect(await listRefusedLabels(workspace)).toEqual([]);
 });
@@ -89,7 +91,7 @@ test('a timer stopped after its user was taken off the project reaches the owner
   const owner = await openSyncedWorkspace(firm.owner);
   const workspace = await openSyncedWorkspace(collaborator);
   await time.startTimer(workspace, await waitForRecord(workspace, 'projects'));
-  await toggleAssignee(owner, project, collaborator.uid);
+  await setAssigned(owner, project, collaborator.uid, false);
   await waitUntil(() => selectRecords(workspace.store.getState(), 'projects').length === 0);
 
   await time.stopTimer(workspace, selectRunningEntry(workspace.store.getState()));
@@ -118,7 +120,9 @@ test('an offline photo uploads once after a restart with the cache cleared', asy
   await photos.addPhotos(workspace, project, await device.images.takePhoto());
   workspace.close();
   const { contents } = device.files;
-  [...contents.keys()].filter((uri) => uri.includes('/cache/')).forEach((uri) => contents.delete(uri));
+  [...contents.keys()]
+    .filter((uri) => uri.includes('/cache/'))
+    .forEach((uri) => contents.delete(uri));
   // The fake media store keeps each upload through importFile.
   const importFile = jest.spyOn(device.files, 'importFile');
 

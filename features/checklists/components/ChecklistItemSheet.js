@@ -1,9 +1,8 @@
+import { useState } from 'react';
 import FormSheet from '../../../components/forms/FormSheet';
 import FormTextField from '../../../components/forms/FormTextField';
-import { selectChecklistItems } from '../../../domain/checklists';
 import { createFormSchema } from '../../../domain/createFormSchema';
 import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
-import { useStableSelector } from '../../../hooks/useRecords';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useSession';
 import { addChecklistItem, updateChecklistItem } from '../services/checklistCommands';
@@ -14,9 +13,7 @@ const SCHEMA = createFormSchema('checklistItems', ['text']);
 export default function ChecklistItemSheet({ checklist, item, onClose }) {
   const workspace = useWorkspace();
   const deleteWithUndo = useDeleteWithUndo();
-  const lastItem = useStableSelector((state) =>
-    item ? undefined : selectChecklistItems(state, checklist).at(-1),
-  );
+  const [addedText, setAddedText] = useState(null);
 
   async function saveItem(values, changedValues) {
     if (item) {
@@ -24,6 +21,7 @@ export default function ChecklistItemSheet({ checklist, item, onClose }) {
       onClose();
     } else {
       await addChecklistItem(workspace, checklist, values);
+      setAddedText(values.text);
       form.reset();
     }
   }
@@ -47,7 +45,7 @@ export default function ChecklistItemSheet({ checklist, item, onClose }) {
         form={form}
         name="text"
         label="What needs checking"
-        hint={lastItem && `Goes after “${lastItem.text}”`}
+        hint={addedText && `Added “${addedText}”. Type the next one.`}
         autoFocus={!item}
         submitBehavior="submit"
         onSubmitEditing={form.submit}

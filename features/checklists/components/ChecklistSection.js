@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Card from '../../../components/Card';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
@@ -6,6 +5,7 @@ import { selectChecklistItems } from '../../../domain/checklists';
 import { selectProgress } from '../../../domain/projectProgress';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useSelector, useStableSelector } from '../../../hooks/useRecords';
+import { useRecordSheet } from '../../../hooks/useRecordSheet';
 import ChecklistItemRow from './ChecklistItemRow';
 import ChecklistItemSheet from './ChecklistItemSheet';
 
@@ -14,8 +14,7 @@ export default function ChecklistSection({ project, checklist, title = checklist
   const { canManage, canContribute } = useProjectAccess(project);
   const items = useStableSelector((state) => selectChecklistItems(state, checklist));
   const doneCount = useSelector((state) => selectProgress(state, project.id, items).doneCount);
-  const [isAdding, setIsAdding] = useState(false);
-  const [editedItem, setEditedItem] = useState(null);
+  const sheet = useRecordSheet(items);
   return (
     <Section
       title={title}
@@ -24,7 +23,7 @@ export default function ChecklistSection({ project, checklist, title = checklist
         canManage && {
           label: 'Add',
           accessibilityLabel: `Add to ${title}`,
-          onPress: () => setIsAdding(true),
+          onPress: sheet.openNewRecord,
         }
       }
     >
@@ -35,12 +34,13 @@ export default function ChecklistSection({ project, checklist, title = checklist
             key={item.id}
             item={item}
             canTick={canContribute}
-            onEdit={canManage && setEditedItem}
+            onEdit={canManage && sheet.openRecord}
           />
         ))}
       </Card>
-      {isAdding && <ChecklistItemSheet checklist={checklist} onClose={() => setIsAdding(false)} />}
-      {editedItem && <ChecklistItemSheet item={editedItem} onClose={() => setEditedItem(null)} />}
+      {sheet.isOpen && (
+        <ChecklistItemSheet checklist={checklist} item={sheet.record} onClose={sheet.close} />
+      )}
     </Section>
   );
 }

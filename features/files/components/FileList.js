@@ -71,7 +71,7 @@ export default function FileList({ project }) {
             title="No files"
             message={
               canManage
-                ? 'Keep drawings, data sheets and certificates with the job, up to 100 MB each.'
+                ? 'Keep drawings and certificates with the job, up to 100 MB each.'
                 : 'Drawings and certificates for this job appear here.'
             }
           />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
@@ -8,6 +8,7 @@ import Row from '../../../components/Row';
 import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useRecords } from '../../../hooks/useRecords';
+import { useRecordSheet } from '../../../hooks/useRecordSheet';
 import { shareShoppingList } from '../services/materialCommands';
 import { splitByPurchase } from '../services/materialLists';
 import MaterialRow from './MaterialRow';
@@ -23,8 +24,7 @@ export default function MaterialList({ project }) {
   const materials = useRecords('materialItems', project.id);
   const { toBuy, bought } = useMemo(() => splitByPurchase(materials), [materials]);
   const [shareList] = useExclusiveCommand(shareShoppingList);
-  const [isAdding, setIsAdding] = useState(false);
-  const [editedMaterial, setEditedMaterial] = useState(null);
+  const sheet = useRecordSheet(materials);
 
   const footer = (canManage || toBuy.length > 0) && (
     <Row>
@@ -43,7 +43,7 @@ export default function MaterialList({ project }) {
           aria-label="Add material"
           icon="add"
           style={styles.button}
-          onPress={() => setIsAdding(true)}
+          onPress={sheet.openNewRecord}
         />
       )}
     </Row>
@@ -54,7 +54,7 @@ export default function MaterialList({ project }) {
       <CardList
         items={[...createSection('To buy', toBuy), ...createSection('Bought', bought)]}
         renderRow={(material) => (
-          <MaterialRow material={material} onEdit={canManage && setEditedMaterial} />
+          <MaterialRow material={material} onEdit={canManage && sheet.openRecord} />
         )}
         ListEmptyComponent={
           <EmptyState
@@ -69,9 +69,8 @@ export default function MaterialList({ project }) {
           />
         }
       />
-      {isAdding && <MaterialSheet project={project} onClose={() => setIsAdding(false)} />}
-      {editedMaterial && (
-        <MaterialSheet material={editedMaterial} onClose={() => setEditedMaterial(null)} />
+      {sheet.isOpen && (
+        <MaterialSheet project={project} material={sheet.record} onClose={sheet.close} />
       )}
     </ProjectSubscreen>
   );

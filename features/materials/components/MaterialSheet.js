@@ -35,8 +35,8 @@ export default function MaterialSheet({ project, material, onClose }) {
     } else {
       await addMaterial(workspace, project, values);
       setAddedName(values.name);
+      form.reset(NEW_MATERIAL, { keepFieldsRef: true });
       form.setFocus('name');
-      form.reset();
     }
   }
 
@@ -59,7 +59,7 @@ export default function MaterialSheet({ project, material, onClose }) {
         form={form}
         name="name"
         label="Material"
-        hint={addedName && `Added “${addedName}”. Type the next, or close.`}
+        hint={addedName && `Added “${addedName}”. Type the next one.`}
         autoFocus={!material}
         nextName="qty"
       />

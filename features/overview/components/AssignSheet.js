@@ -5,14 +5,15 @@ import PickerSheet from '../../../components/sheets/PickerSheet';
 import Text from '../../../components/Text';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDeepSelector } from '../../../hooks/useDeepSelector';
-import { toggleAssignee } from '../services/overviewCommands';
+import { setAssigned } from '../services/overviewCommands';
 import { selectColleagues } from '../services/participants';
 
 /** Each tap saves at once, so several people can be assigned before closing. */
 export default function AssignSheet({ project, onClose }) {
   const navigation = useNavigation();
   const colleagues = useDeepSelector((state) => selectColleagues(state, project));
-  const toggle = useCommand(toggleAssignee);
+  const assignedIds = colleagues.filter(({ isAssigned }) => isAssigned).map(({ id }) => id);
+  const assign = useCommand(setAssigned);
 
   function openTeamTab() {
     onClose();
@@ -28,8 +29,8 @@ export default function AssignSheet({ project, onClose }) {
         subtitle: role,
         leading: <Avatar name={name} />,
       }))}
-      selectedIds={colleagues.filter(({ isAssigned }) => isAssigned).map(({ id }) => id)}
-      onSelect={({ id }) => toggle(project, id)}
+      selectedIds={assignedIds}
+      onSelect={({ id }) => assign(project, id, !assignedIds.includes(id))}
       onClose={onClose}
     >
       {colleagues.length > 0 ? (

@@ -2,12 +2,12 @@ import MenuSheet from '../../../components/sheets/MenuSheet';
 import { useCommand } from '../../../hooks/useCommand';
 import { useContactActions } from '../../../hooks/useContactActions';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
-import { toggleAssignee } from '../services/overviewCommands';
+import { setAssigned } from '../services/overviewCommands';
 
 export default function ContactSheet({ project, person, onClose }) {
   const { canManage } = useProjectAccess(project);
   const { startCall, startText, startEmail } = useContactActions();
-  const unassign = useCommand(toggleAssignee);
+  const assign = useCommand(setAssigned);
   const { phone, email } = person;
   const canUnassign = canManage && person.kind === 'collaborator';
   const actions = [
@@ -34,7 +34,7 @@ export default function ContactSheet({ project, person, onClose }) {
       subtitle: 'Their hours and photos stay',
       icon: 'person-remove-outline',
       isDestructive: true,
-      onPress: () => unassign(project, person.id),
+      onPress: () => assign(project, person.id, false),
     },
   ];
   return <MenuSheet title={person.name} actions={actions} onClose={onClose} />;

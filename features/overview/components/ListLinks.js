@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
-import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import LinkRow from '../../../components/LinkRow';
 import { SPACING } from '../../../constants/layout';
 import { useSelector } from '../../../hooks/useRecords';
 import { selectListCaptions } from '../services/overviewSummary';
@@ -20,12 +19,12 @@ export default function ListLinks({ projectId }) {
   return (
     <Card style={styles.card}>
       {LINKS.map(({ routeName, title, icon, tone }) => (
-        <ListRow
+        <LinkRow
           key={routeName}
           title={title}
           subtitle={captions[routeName]}
-          leading={<IconTile icon={icon} tone={tone} />}
-          hasChevron
+          icon={icon}
+          tone={tone}
           onPress={() => navigation.navigate(routeName, { projectId })}
         />
       ))}

@@ -12,6 +12,9 @@ import {
 import { fillField, pressControl } from '../../../tests/support/userActions';
 import OverviewSegment from './OverviewSegment';
 
+// Keeps the stack's transition timers inside act().
+jest.useFakeTimers();
+
 /** Renders the overview of a project with one checklist item and `photoCount` photos by the owner. */
 async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
   const workspace = await createComponentWorkspace({ uid });
@@ -41,7 +44,7 @@ async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
 
 test('the client can be texted', async () => {
   const { device } = await renderOverview();
-  await pressControl(/Elm Road Lettings.*Client/);
+  await pressControl('Client');
   await pressControl(/^Text/);
   expect(device.links.openUrl).toHaveBeenCalledWith('sms:01174960142');
 });

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
@@ -13,9 +14,12 @@ export default function PhotoPage({ photo, onZoomChange }) {
   const thumbnail = useMediaUri(photo.thumbnailKey, photo.uploadState);
   const uri = image.uri ?? thumbnail.uri;
 
+  // A page loses its zoom when it unmounts, so it must not keep the pager locked.
+  useEffect(() => () => onZoomChange(photo.id, false), [onZoomChange, photo.id]);
+
   if (uri) {
     return (
-      <ZoomableView onZoomChange={onZoomChange}>
+      <ZoomableView onZoomChange={(isZoomed) => onZoomChange(photo.id, isZoomed)}>
         <Image
           source={{ uri }}
           accessibilityLabel={photo.caption || 'Site photo'}

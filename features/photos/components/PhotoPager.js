@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import PhotoPage from './PhotoPage';
 
@@ -8,7 +8,11 @@ const getPhotoKey = (photo) => photo.id;
 export default function PhotoPager({ ref, photos, index, onIndexChange }) {
   const list = useRef(null);
   const [pageSize, setPageSize] = useState(null);
-  const [zoomedPhotoId, setZoomedPhotoId] = useState(null);
+  const [isZoomedById, setIsZoomedById] = useState({});
+  const setIsZoomed = useCallback(
+    (photoId, isZoomed) => setIsZoomedById((current) => ({ ...current, [photoId]: isZoomed })),
+    [],
+  );
 
   useImperativeHandle(ref, () => ({
     showPage: (pageIndex) => list.current?.scrollToIndex({ index: pageIndex, animated: false }),
@@ -37,7 +41,7 @@ export default function PhotoPager({ ref, photos, index, onIndexChange }) {
           aria-label="Photos"
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
-          scrollEnabled={zoomedPhotoId !== photos[index].id}
+          scrollEnabled={!isZoomedById[photos[index].id]}
           data={photos}
           keyExtractor={getPhotoKey}
           initialScrollIndex={index}
@@ -50,10 +54,7 @@ export default function PhotoPager({ ref, photos, index, onIndexChange }) {
           })}
           renderItem={({ item }) => (
             <View style={pageSize}>
-              <PhotoPage
-                photo={item}
-                onZoomChange={(isZoomed) => setZoomedPhotoId(isZoomed ? item.id : null)}
-              />
+              <PhotoPage photo={item} onZoomChange={setIsZoomed} />
             </View>
           )}
           scrollEventThrottle={16}

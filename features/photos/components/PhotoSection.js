@@ -18,10 +18,15 @@ import TileRow from './TileRow';
 
 const COLUMN_COUNT = 4;
 
-function AddTile({ icon, label, onPress }) {
+function AddTile({ icon, label, caption, onPress }) {
   return (
     <Touchable aria-label={label} style={styles.addTile} onPress={onPress}>
       <Icon name={icon} size={24} color="accent" />
+      {caption && (
+        <Text variant="badge" color="accent" maxFontSizeMultiplier={1.2}>
+          {caption}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -50,10 +55,20 @@ export default function PhotoSection({ project }) {
       {canContribute || photoCount > 0 ? (
         <TileRow columnCount={COLUMN_COUNT}>
           {canContribute && (
-            <AddTile icon="camera-outline" label="Take a photo" onPress={openCamera} />
+            <AddTile
+              icon="camera-outline"
+              label="Take a photo"
+              caption={hasRoomForLibrary && 'Camera'}
+              onPress={openCamera}
+            />
           )}
           {canContribute && hasRoomForLibrary && (
-            <AddTile icon="images-outline" label="Choose from library" onPress={openLibrary} />
+            <AddTile
+              icon="images-outline"
+              label="Choose from library"
+              caption="Library"
+              onPress={openLibrary}
+            />
           )}
           {photos.map((photo) => (
             <PhotoTile key={photo.id} photo={photo} onPress={openPhoto} />
@@ -75,6 +90,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: COLORS.inputBorder,

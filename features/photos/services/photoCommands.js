@@ -26,7 +26,7 @@ function savePhoto({ store, media }, project, { image, thumbnail, takenAt }) {
     thumbnailKey: createKey(),
     takenAt,
   };
-  // The thumbnail uploads first, because other phones fetch it once the image is marked uploaded.
+  // The thumbnail is queued first, because on a weak signal it is the one that gets through.
   return media.commitWithFiles(
     { label: `Add photo to “${project.title}”`, changes: [createRecord('photos', fields)] },
     [

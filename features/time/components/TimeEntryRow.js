@@ -7,15 +7,9 @@ import Text from '../../../components/Text';
 import { formatDuration } from '../../../domain/timeEntries';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMemberName } from '../../../hooks/useRecords';
-import { toDateString } from '../../../utils/dates';
 import { joinCaption } from '../../../utils/text';
+import { formatPeriod } from '../services/timeLog';
 import TimerClock from './TimerClock';
-
-function formatPeriod({ start, end }, { formatTime, formatDateTime }) {
-  if (end === null) return `Since ${formatTime(start)}`;
-  const format = toDateString(start) === toDateString(end) ? formatTime : formatDateTime;
-  return `${format(start)} – ${format(end)}`;
-}
 
 /** `durationMinutes` is the part of `entry` on the day that it is listed under. */
 function TimeEntryRow({ entry, durationMinutes, onEdit }) {

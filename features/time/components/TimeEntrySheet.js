@@ -29,7 +29,6 @@ function getNewEntryValues(state) {
 export default function TimeEntrySheet({ project, entry, onClose }) {
   const workspace = useWorkspace();
   const deleteWithUndo = useDeleteWithUndo();
-  const hasEnd = entry?.end !== null;
 
   async function saveEntry(values, changedValues) {
     await (entry
@@ -44,6 +43,8 @@ export default function TimeEntrySheet({ project, entry, onClose }) {
       entry ? pickFields(entry, FIELD_NAMES) : getNewEntryValues(workspace.store.getState()),
     onSubmit: saveEntry,
   });
+
+  const hasEnd = form.getValues('end') !== null;
 
   function shiftEnd(dayCount) {
     if (hasEnd) form.setValue('end', addDaysToTime(form.getValues('end'), dayCount));

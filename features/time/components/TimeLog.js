@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
@@ -6,6 +6,7 @@ import ProjectSubscreen from '../../../components/ProjectSubscreen';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useRecords } from '../../../hooks/useRecords';
+import { useRecordSheet } from '../../../hooks/useRecordSheet';
 import { useWorkspace } from '../../../hooks/useSession';
 import { listTimeLogItems } from '../services/timeLog';
 import MemberTotals from './MemberTotals';
@@ -18,14 +19,13 @@ export default function TimeLog({ project }) {
   const { isOwner, canContribute } = useProjectAccess(project);
   const entries = useRecords('timeEntries', project.id);
   const items = useMemo(() => listTimeLogItems(entries, formatters), [entries, formatters]);
-  const [isAdding, setIsAdding] = useState(false);
-  const [editedEntry, setEditedEntry] = useState(null);
+  const sheet = useRecordSheet(entries);
 
   const renderRow = ({ entry, durationMinutes }) => (
     <TimeEntryRow
       entry={entry}
       durationMinutes={durationMinutes}
-      onEdit={canContribute && entry.ownerId === uid && setEditedEntry}
+      onEdit={canContribute && entry.ownerId === uid && sheet.openRecord}
     />
   );
 
@@ -33,9 +33,7 @@ export default function TimeLog({ project }) {
     <ProjectSubscreen
       project={project}
       title="Time log"
-      footer={
-        canContribute && <Button label="Add time" icon="add" onPress={() => setIsAdding(true)} />
-      }
+      footer={canContribute && <Button label="Add time" icon="add" onPress={sheet.openNewRecord} />}
     >
       <CardList
         items={items}
@@ -57,8 +55,9 @@ export default function TimeLog({ project }) {
           />
         }
       />
-      {isAdding && <TimeEntrySheet project={project} onClose={() => setIsAdding(false)} />}
-      {editedEntry && <TimeEntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />}
+      {sheet.isOpen && (
+        <TimeEntrySheet project={project} entry={sheet.record} onClose={sheet.close} />
+      )}
     </ProjectSubscreen>
   );
 }

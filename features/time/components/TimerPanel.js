@@ -6,15 +6,15 @@ import { COLORS } from '../../../constants/colors';
 import { RADII, SPACING } from '../../../constants/layout';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
-import { getCurrentDate, toDateString } from '../../../utils/dates';
 import { useTimer } from '../hooks/useTimer';
+import { formatStart } from '../services/timeLog';
 import TimerClock from './TimerClock';
 
 const CLOCK_PROPS = { variant: 'tabTitle', weight: 'semibold', adjustsFontSizeToFit: true };
 
 /** Starts, stops or moves the user's timer. A closed project shows it only while it runs there. */
 export default function TimerPanel({ project }) {
-  const { formatTime, formatDateTime } = useFormatters();
+  const formatters = useFormatters();
   const { canContribute } = useProjectAccess(project);
   const { entry, projectTitle, start, stop } = useTimer();
   const isRunningHere = entry?.projectId === project.id;
@@ -23,8 +23,7 @@ export default function TimerPanel({ project }) {
   function getCaption() {
     if (!entry) return 'Not on the clock';
     if (!isRunningHere) return `On the clock at ${projectTitle}`;
-    const isToday = toDateString(entry.start) === getCurrentDate();
-    return `On the clock since ${(isToday ? formatTime : formatDateTime)(entry.start)}`;
+    return `On the clock since ${formatStart(entry, formatters)}`;
   }
 
   const startButton = entry

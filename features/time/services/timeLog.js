@@ -1,5 +1,19 @@
 import { formatDuration, groupEntriesByDay, sumEntryMinutes } from '../../../domain/timeEntries';
 import { groupItems, sortItems } from '../../../utils/collections';
+import { getCurrentDate, toDateString } from '../../../utils/dates';
+
+/** The time at which a running `entry` started, with its day unless that is today. */
+export function formatStart({ start }, { formatTime, formatDateTime }) {
+  return toDateString(start) === getCurrentDate() ? formatTime(start) : formatDateTime(start);
+}
+
+export function formatPeriod(entry, formatters) {
+  const { start, end } = entry;
+  if (end === null) return `Since ${formatStart(entry, formatters)}`;
+  const isOneDay = toDateString(start) === toDateString(end);
+  const format = isOneDay ? formatters.formatTime : formatters.formatDateTime;
+  return `${format(start)} – ${format(end)}`;
+}
 
 /** `[{ memberId, durationMinutes }]`, longest first. */
 export function listMemberTotals(entries) {
