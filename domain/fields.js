@@ -2,8 +2,15 @@ import { z } from 'zod';
 
 // Field schemas shared by forms, the local store and the generated Firestore validators.
 
-const createLimitedString = (maxLength) =>
-  z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
+function createLimitedString(maxLength) {
+  const message = `Use ${maxLength} characters or fewer.`;
+  // zod counts code points, but the rules count UTF-16 units, in which an emoji is two.
+  return z
+    .string()
+    .trim()
+    .max(maxLength, message)
+    .refine((text) => text.length <= maxLength, message);
+}
 
 export const requiredText = (maxLength, message) => createLimitedString(maxLength).min(1, message);
 

@@ -22,7 +22,9 @@ function splitInZone(timeZone, start, end) {
 
 describe('splitEntryByDay', () => {
   test('a Berlin night shift over the autumn clock change is 2 hours, then 7', () => {
-    expect(splitInZone('Europe/Berlin', '2026-10-24T22:00+02:00', '2026-10-25T06:00+01:00')).toEqual([
+    expect(
+      splitInZone('Europe/Berlin', '2026-10-24T22:00+02:00', '2026-10-25T06:00+01:00'),
+    ).toEqual([
       { date: '2026-10-24', durationMinutes: 120 },
       { date: '2026-10-25', durationMinutes: 420 },
     ]);
@@ -97,7 +99,9 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
 );
 
 test('a duration agrees with the displayed times, whatever the seconds', () => {
-  expect(countMinutes({ start: getLocalTime(4, 8, 0, 59), end: getLocalTime(4, 9, 0, 1) })).toBe(60);
+  expect(countMinutes({ start: getLocalTime(4, 8, 0, 59), end: getLocalTime(4, 9, 0, 1) })).toBe(
+    60,
+  );
 });
 
 test('a day’s total includes its part of an overnight entry', () => {
