@@ -559,7 +559,7 @@ service cloud.firestore {
         && isGroupCurrent(changedKeys, 'order', ['position'])
         && isText(data.projectId, 1, 200)
         && isText(data.quoteId, 1, 200)
-        && isText(data.originId, 1, 200)
+        && (data.originId == null || isText(data.originId, 1, 200))
         && data.deleted is bool
         && data.kind in ['service', 'material']
         && isText(data.description, 1, 300)

@@ -14,12 +14,14 @@ const COMPANY_FIELD_NAMES = [
   'licenceNumber',
   'logoKey',
 ];
-const SNAPSHOT_LINE_FIELD_NAMES = ['originId', ...LINE_FIELD_NAMES];
 
 function pickEditableContent(details, lines) {
   return {
     ...pickFields(details, DETAIL_FIELD_NAMES),
-    lines: lines.map((line) => pickFields(line, SNAPSHOT_LINE_FIELD_NAMES)),
+    lines: lines.map((line) => ({
+      originId: line.originId ?? line.id,
+      ...pickFields(line, LINE_FIELD_NAMES),
+    })),
   };
 }
 

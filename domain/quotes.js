@@ -63,11 +63,6 @@ export function selectDraftLines(state, { id, projectId }) {
   return indexLinesByQuoteId(selectTable(state, 'quoteLines', projectId)).get(id) ?? NO_LINES;
 }
 
-/** The lines that the screen and the PDF show. */
-export function selectDisplayedLines(state, quote) {
-  return quote.sentSnapshot?.lines ?? selectDraftLines(state, quote);
-}
-
 /** The stored status, or for an unanswered quote 'replaced' or 'expired'. `quotes` is newest first. */
 export function getDisplayStatus(quote, quotes, currentDate) {
   if (quote.status !== 'sent') return quote.status;

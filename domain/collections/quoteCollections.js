@@ -34,8 +34,12 @@ export const quotes = defineCollection({
 export const quoteLines = defineCollection({
   readers: 'owner',
   isProjectChild: true,
-  // A line keeps its `originId` through revisions.
-  fixedFields: { projectId: field.recordId, quoteId: field.recordId, originId: field.recordId },
+  // In a revision, `originId` is the id of the line in the version that first had it.
+  fixedFields: {
+    projectId: field.recordId,
+    quoteId: field.recordId,
+    originId: field.optional(field.recordId),
+  },
   groups: {
     description: { kind: lineKind, description: lineDescription },
     quantity: { qty: field.quantity, unit: lineUnit },

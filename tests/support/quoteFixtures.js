@@ -5,7 +5,7 @@ import { createLocalWorkspace } from './createLocalWorkspace';
 import { createHeadlessDevice } from './device/createHeadlessDevice';
 import { createTestPrinter } from './device/createTestPrinter';
 
-export const LABOUR = { kind: 'service', description: 'Labour', qty: 2, unit: 'h', unitPrice: 50 };
+export const LABOUR = { kind: 'service', description: 'Labour', qty: 2, unit: 'hr', unitPrice: 50 };
 export const CABLE = {
   kind: 'material',
   description: 'Cable',

@@ -30,10 +30,11 @@ const STORED_LINE_FIELD_NAMES = ['id', 'originId', 'position', ...LINE_FIELD_NAM
 /** `lines` followed by a new line for each of `additions`. */
 export function appendLines(lines, additions) {
   const lastPosition = lines.at(-1)?.position ?? 0;
-  const newLines = additions.map((fields, index) => {
-    const id = createRecordId();
-    return { originId: id, ...fields, id, position: lastPosition + index + 1 };
-  });
+  const newLines = additions.map((fields, index) => ({
+    ...fields,
+    id: createRecordId(),
+    position: lastPosition + index + 1,
+  }));
   return [...lines, ...newLines];
 }
 

@@ -1,4 +1,4 @@
-import { selectDisplayedLines, selectQuotes } from '../../../domain/quotes';
+import { selectQuotes } from '../../../domain/quotes';
 import { selectCompany } from '../../../domain/records/selectors';
 import {
   confirmOutbox,
@@ -51,7 +51,7 @@ test('editing a revision leaves the sent version as it was', async () => {
   await reviseQuote(workspace, sentQuote);
   await updateLine(workspace, getLines()[0], { qty: 9 });
   const earlierQuote = selectQuotes(getState(), project.id)[1];
-  expect(selectDisplayedLines(getState(), earlierQuote)[0].qty).toBe(2);
+  expect(earlierQuote.sentSnapshot.lines[0].qty).toBe(2);
 });
 
 test('a copy on another project has the same lines under a new number', async () => {

@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import { SPACING } from '../../../constants/layout';
+import { selectUnconvertedLines } from '../../../domain/quoteConversion';
+import { useStableSelector } from '../../../hooks/useRecords';
+import QuoteVersions from './QuoteVersions';
+
+function listDraftLinks({ quote, lines }, actions, onReorder) {
+  return [
+    { title: 'Add from price book', icon: 'pricetags-outline', onPress: actions.openPriceBook },
+    lines.length === 0 && {
+      title: 'Copy an earlier quote',
+      icon: 'copy-outline',
+      onPress: () => actions.openSheet({ name: 'copy' }),
+    },
+    { title: 'Validity, tax and terms', icon: 'options-outline', onPress: actions.openDetails },
+    lines.length > 1 && { title: 'Reorder lines', icon: 'swap-vertical', onPress: onReorder },
+    quote && {
+      title: 'Delete draft',
+      icon: 'trash-outline',
+      color: 'danger',
+      onPress: actions.deleteDraft,
+    },
+  ];
+}
+
+// Each status lists what its footer and its notice do not already offer.
+function listSentLinks({ quote, status, details, currentDate }, actions, hasUnconvertedLines) {
+  const isUnanswered = quote.status === 'sent';
+  return [
+    hasUnconvertedLines && {
+      title: 'Create tasks and materials',
+      icon: 'list-outline',
+      onPress: () => actions.openSheet({ name: 'convert' }),
+    },
+    status !== 'accepted' && {
+      title: 'View PDF',
+      icon: 'document-text-outline',
+      onPress: actions.openPreview,
+    },
+    isUnanswered && { title: 'Revise this quote', icon: 'create-outline', onPress: actions.revise },
+    status === 'sent' &&
+      details.issueDate !== currentDate && {
+        title: 'I didn’t send it',
+        icon: 'arrow-undo-outline',
+        onPress: actions.returnToDraft,
+      },
+    !isUnanswered && {
+      title: `Not ${status} after all`,
+      icon: 'arrow-undo-outline',
+      onPress: actions.clearAnswer,
+    },
+  ];
+}
+
+/** The secondary actions and the list of versions, under the lines. */
+export default function QuoteLinks({ view, actions, onReorder }) {
+  const { quote, quotes, status, canManage } = view;
+  const hasUnconvertedLines = useStableSelector(
+    (state) => status === 'accepted' && selectUnconvertedLines(state, quote).length > 0,
+  );
+  const links =
+    status === 'draft'
+      ? listDraftLinks(view, actions, onReorder)
+      : listSentLinks(view, actions, hasUnconvertedLines);
+  return (
+    <View>
+      {canManage && (
+        <Card style={styles.links}>
+          {links.filter(Boolean).map(({ title, icon, color, onPress }) => (
+            <ListRow
+              key={title}
+              aria-label={title}
+              title={title}
+              titleColor={color}
+              leading={<Icon name={icon} size={22} color={color ?? 'secondary'} />}
+              onPress={onPress}
+            />
+          ))}
+        </Card>
+      )}
+      {quotes.length > 1 && <QuoteVersions view={view} onSelect={actions.showVersion} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ links: { marginTop: SPACING.lg } });
