@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../constants/colors';
 import { PAGE_MARGIN, SPACING } from '../constants/layout';
 
-// Taller than any home indicator.
-const INSET_COVER_HEIGHT = 80;
-
 /** A bar of actions pinned under a screen's content. */
 export default function Footer({ style, children }) {
+  const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, style]}>
       {children}
-      <View style={styles.insetCover} />
+      {/* Extends the bar's colour under the home indicator. */}
+      <View style={[styles.insetCover, { height: bottom, bottom: -bottom }]} />
     </View>
   );
 }
@@ -28,8 +28,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: -INSET_COVER_HEIGHT,
-    height: INSET_COVER_HEIGHT,
+
     backgroundColor: COLORS.card,
   },
 });
