@@ -3,7 +3,6 @@ import { useStableSelector } from '../hooks/useRecords';
 import MainTabs from './MainTabs';
 import RouteStack from './RouteStack';
 import * as account from './routes/accountRoutes';
-import * as calculator from './routes/calculatorRoutes';
 import * as calendar from './routes/calendarRoutes';
 import * as community from './routes/communityRoutes';
 import * as completion from './routes/completionRoutes';
@@ -16,7 +15,6 @@ import * as team from './routes/teamRoutes';
 
 const FEATURES = [
   account,
-  calculator,
   calendar,
   community,
   completion,
