@@ -362,10 +362,11 @@ service cloud.firestore {
 
     function isValidFeedbackWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['rating', 'comment', 'reviewNotes', 'signerName', 'signedDate', 'storageKey', 'uploadState', 'photoIds'], ['rating', 'review', 'signOff', 'handover'])
+      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['rating', 'comment', 'reviewNotes', 'signerName', 'signedDate', 'storageKey', 'uploadState', 'photoIds'], ['rating', 'review', 'signOff', 'upload', 'handover'])
         && isGroupCurrent(changedKeys, 'rating', ['rating', 'comment'])
         && isGroupCurrent(changedKeys, 'review', ['reviewNotes'])
-        && isGroupCurrent(changedKeys, 'signOff', ['signerName', 'signedDate', 'storageKey', 'uploadState'])
+        && isGroupCurrent(changedKeys, 'signOff', ['signerName', 'signedDate', 'storageKey'])
+        && isGroupCurrent(changedKeys, 'upload', ['uploadState'])
         && isGroupCurrent(changedKeys, 'handover', ['photoIds'])
         && isText(data.projectId, 1, 200)
         && (data.rating == null || data.rating is int && data.rating >= 1 && data.rating <= 5)

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import * as field from '../fields';
 import { defineSiteCollection } from './defineSiteCollection';
 
-/** One per project, keyed by the project id. */
+/** One per project, keyed by the project id. `storageKey` is the client's signature. */
 export const feedback = defineSiteCollection({
   readers: 'owner',
   isDeletable: false,
@@ -13,8 +13,9 @@ export const feedback = defineSiteCollection({
       signerName: field.optionalText(120),
       signedDate: field.optional(field.dateString),
       storageKey: field.optional(field.storageKey),
-      uploadState: field.uploadState,
     },
+    // Apart from `signOff`, so a late upload cannot bring back a replaced signature.
+    upload: { uploadState: field.uploadState },
     handover: { photoIds: z.array(field.recordId).max(60).default([]) },
   },
 });
