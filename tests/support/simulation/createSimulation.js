@@ -24,6 +24,10 @@ const PROJECT = {
   startDate: '2027-01-11',
 };
 
+export function enableFakeTimers() {
+  jest.useFakeTimers({ now: START_TIME, doNotFake: ['setImmediate', 'nextTick', 'performance'] });
+}
+
 /** Resolves once every promise that needs no timer has settled. */
 export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -38,7 +42,7 @@ export async function advanceTime(durationMs, stepCount = 40) {
 
 /** A company of two projects and `phoneCount` phones of its owner, on Jest's fake timers. */
 export function createSimulation({ seed = 1, phoneCount = 1 } = {}) {
-  jest.useFakeTimers({ now: START_TIME, doNotFake: ['setImmediate', 'nextTick', 'performance'] });
+  enableFakeTimers();
   const random = createRandom(seed);
   const server = createSimulatedServer(COMPANY_ID);
   const putRecord = (collection, fields, serverFields) =>
