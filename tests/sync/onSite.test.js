@@ -6,7 +6,10 @@ import { selectRunningEntry } from '../../domain/timers';
 import * as checklists from '../../features/checklists/services/checklistCommands';
 import { pickAndAddFiles, renameFile } from '../../features/files/services/fileCommands';
 import * as materials from '../../features/materials/services/materialCommands';
-import { setAssigned, updateProjectNotes } from '../../features/overview/services/overviewCommands';
+import {
+  toggleAssignee,
+  updateProjectNotes,
+} from '../../features/overview/services/overviewCommands';
 import * as photos from '../../features/photos/services/photoCommands';
 import * as time from '../../features/time/services/timeCommands';
 import { createMediaDevice } from '../support/device/createMediaDevice';
@@ -55,7 +58,7 @@ test('the rules accept the owner’s checklists, materials, files, notes and ass
   await pickAndAddFiles(owner, project);
   await renameFile(owner, await waitForRecord(owner, 'files', isUploaded), 'Ground floor');
   await updateProjectNotes(owner, project, { accessNotes: 'Side gate' });
-  await setAssigned(owner, project, collaborator.uid, false);
+  await toggleAssignee(owner, project, collaborator.uid);
 
   expect(await listRefusedLabels(owner)).toEqual([]);
 });
@@ -91,7 +94,7 @@ test('a timer stopped after its user was taken off the project reaches the owner
   const owner = await openSyncedWorkspace(firm.owner);
   const workspace = await openSyncedWorkspace(collaborator);
   await time.startTimer(workspace, await waitForRecord(workspace, 'projects'));
-  await setAssigned(owner, project, collaborator.uid, false);
+  await toggleAssignee(owner, project, collaborator.uid);
   await waitUntil(() => selectRecords(workspace.store.getState(), 'projects').length === 0);
 
   await time.stopTimer(workspace, selectRunningEntry(workspace.store.getState()));

@@ -4,7 +4,6 @@ import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import SyncBadge from '../../../components/SyncBadge';
 import TextButton from '../../../components/TextButton';
-import UploadBadge from '../../../components/UploadBadge';
 import { COLORS } from '../../../constants/colors';
 import { useCommand } from '../../../hooks/useCommand';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -14,11 +13,8 @@ import { joinCaption } from '../../../utils/text';
 import { retryFileUpload } from '../services/fileCommands';
 import { formatFileSize, getFileType } from '../services/fileTypes';
 
-function FileStatus({ file, uploadState, isOpening }) {
-  if (isOpening) return <ActivityIndicator aria-label="Opening" color={COLORS.accent} />;
-  if (uploadState === 'uploaded') return <SyncBadge collection="files" id={file.id} />;
-  return uploadState === 'pending' ? <UploadBadge record={file} /> : null;
-}
+const UPLOAD_CAPTIONS = { pending: 'Upload pending', failed: 'Upload failed' };
+const CAPTION_COLORS = { pending: 'warning', failed: 'danger', uploaded: 'muted' };
 
 export default function FileRow({ file, isOpening, onOpen, onShowOptions }) {
   const formatters = useFormatters();
@@ -26,16 +22,21 @@ export default function FileRow({ file, isOpening, onOpen, onShowOptions }) {
   const retryUpload = useCommand(retryFileUpload);
   const { label, icon, tone } = getFileType(file.name);
   const hasFailed = uploadState === 'failed';
-  const detail = hasFailed
-    ? 'Upload failed'
-    : formatters.formatRelativeDate(toDateString(file.createdAt));
+  const detail =
+    UPLOAD_CAPTIONS[uploadState] ?? formatters.formatRelativeDate(toDateString(file.createdAt));
   return (
     <ListRow
       title={file.name}
       subtitle={joinCaption(label, formatFileSize(file.size, formatters), detail)}
-      subtitleColor={hasFailed ? 'danger' : 'muted'}
+      subtitleColor={CAPTION_COLORS[uploadState]}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={<FileStatus file={file} uploadState={uploadState} isOpening={isOpening} />}
+      trailing={
+        isOpening ? (
+          <ActivityIndicator aria-label="Opening" color={COLORS.accent} />
+        ) : (
+          uploadState === 'uploaded' && <SyncBadge collection="files" id={file.id} />
+        )
+      }
       trailingControl={
         (hasFailed || onShowOptions) && (
           <>

@@ -5,7 +5,7 @@ import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import ProjectSubscreen from '../../../components/ProjectSubscreen';
 import Row from '../../../components/Row';
-import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
+import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useRecords } from '../../../hooks/useRecords';
 import { useRecordSheet } from '../../../hooks/useRecordSheet';
@@ -23,7 +23,7 @@ export default function MaterialList({ project }) {
   const { canManage } = useProjectAccess(project);
   const materials = useRecords('materialItems', project.id);
   const { toBuy, bought } = useMemo(() => splitByPurchase(materials), [materials]);
-  const [shareList] = useExclusiveCommand(shareShoppingList);
+  const [shareList] = useBusyCommand(shareShoppingList);
   const sheet = useRecordSheet(materials);
 
   const footer = (canManage || toBuy.length > 0) && (

@@ -5,15 +5,14 @@ import PickerSheet from '../../../components/sheets/PickerSheet';
 import Text from '../../../components/Text';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDeepSelector } from '../../../hooks/useDeepSelector';
-import { setAssigned } from '../services/overviewCommands';
+import { toggleAssignee } from '../services/overviewCommands';
 import { selectColleagues } from '../services/participants';
 
 /** Each tap saves at once, so several people can be assigned before closing. */
 export default function AssignSheet({ project, onClose }) {
   const navigation = useNavigation();
   const colleagues = useDeepSelector((state) => selectColleagues(state, project));
-  const assignedIds = colleagues.filter(({ isAssigned }) => isAssigned).map(({ id }) => id);
-  const assign = useCommand(setAssigned);
+  const toggle = useCommand(toggleAssignee);
 
   function openTeamTab() {
     onClose();
@@ -29,8 +28,8 @@ export default function AssignSheet({ project, onClose }) {
         subtitle: role,
         leading: <Avatar name={name} />,
       }))}
-      selectedIds={assignedIds}
-      onSelect={({ id }) => assign(project, id, !assignedIds.includes(id))}
+      selectedIds={colleagues.filter(({ isAssigned }) => isAssigned).map(({ id }) => id)}
+      onSelect={({ id }) => toggle(project, id)}
       onClose={onClose}
     >
       {colleagues.length > 0 ? (

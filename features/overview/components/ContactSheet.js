@@ -2,12 +2,12 @@ import MenuSheet from '../../../components/sheets/MenuSheet';
 import { useCommand } from '../../../hooks/useCommand';
 import { useContactActions } from '../../../hooks/useContactActions';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
-import { setAssigned } from '../services/overviewCommands';
+import { toggleAssignee } from '../services/overviewCommands';
 
 export default function ContactSheet({ project, person, onClose }) {
   const { canManage } = useProjectAccess(project);
   const { startCall, startText, startEmail } = useContactActions();
-  const assign = useCommand(setAssigned);
+  const unassign = useCommand(toggleAssignee);
   const { phone, email } = person;
   const canUnassign = canManage && person.kind === 'collaborator';
   const actions = [
@@ -34,7 +34,7 @@ export default function ContactSheet({ project, person, onClose }) {
       subtitle: 'Their hours and photos stay',
       icon: 'person-remove-outline',
       isDestructive: true,
-      onPress: () => assign(project, person.id, false),
+      onPress: () => unassign(project, person.id),
     },
   ];
   return <MenuSheet title={person.name} actions={actions} onClose={onClose} />;

@@ -6,8 +6,9 @@ import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
 import TextButton from '../../../components/TextButton';
 import { useContactActions } from '../../../hooks/useContactActions';
-import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useDeepSelector } from '../../../hooks/useDeepSelector';
+import { useProjectAccess } from '../../../hooks/useProjectAccess';
+import { useRecordSheet } from '../../../hooks/useRecordSheet';
 import { selectParticipants } from '../services/participants';
 import AssignSheet from './AssignSheet';
 import ContactSheet from './ContactSheet';
@@ -44,7 +45,7 @@ export default function ParticipantSection({ project }) {
   const people = useDeepSelector((state) => selectParticipants(state, project));
   const [isExpanded, setIsExpanded] = useState(false);
   const [isAssigning, setIsAssigning] = useState(false);
-  const [contact, setContact] = useState(null);
+  const contactSheet = useRecordSheet(people);
   const shownPeople = isExpanded ? people : people.slice(0, PREVIEW_COUNT);
   return (
     <Section
@@ -60,15 +61,19 @@ export default function ParticipantSection({ project }) {
     >
       <Card>
         {shownPeople.map((person) => (
-          <ParticipantRow key={person.id} person={person} onPress={() => setContact(person)} />
+          <ParticipantRow
+            key={person.id}
+            person={person}
+            onPress={() => contactSheet.openRecord(person)}
+          />
         ))}
         {shownPeople.length < people.length && (
           <TextButton label={`Show all ${people.length}`} onPress={() => setIsExpanded(true)} />
         )}
       </Card>
       {isAssigning && <AssignSheet project={project} onClose={() => setIsAssigning(false)} />}
-      {contact && (
-        <ContactSheet project={project} person={contact} onClose={() => setContact(null)} />
+      {contactSheet.isOpen && (
+        <ContactSheet project={project} person={contactSheet.record} onClose={contactSheet.close} />
       )}
     </Section>
   );

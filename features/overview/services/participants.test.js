@@ -1,6 +1,6 @@
 import { selectRecord } from '../../../domain/records/selectors';
 import { COLLABORATOR_ID, createLocalWorkspace } from '../../../tests/support/createLocalWorkspace';
-import { setAssigned } from './overviewCommands';
+import { toggleAssignee } from './overviewCommands';
 import { selectParticipants } from './participants';
 
 const SAM = { name: 'Sam Reed', email: 'sam@example.com', role: 'collaborator' };
@@ -20,7 +20,7 @@ test('someone who is only invited can be assigned', async () => {
   const { workspace, project, listTeam } = await setUpProject({
     member: { id: 'invite-1', status: 'invited' },
   });
-  await setAssigned(workspace, project, 'invite-1', true);
+  await toggleAssignee(workspace, project, 'invite-1');
   expect(listTeam()).toMatchObject([{ name: 'Sam Reed', role: 'Invited' }]);
 });
 
@@ -29,7 +29,7 @@ test('a member who was assigned under their invite id can be taken off', async (
     assigneeIds: ['invite-1'],
     member: { id: 'sam', userId: 'sam', inviteId: 'invite-1', status: 'active' },
   });
-  await setAssigned(workspace, project, 'sam', false);
+  await toggleAssignee(workspace, project, 'sam');
   expect(listTeam()).toEqual([]);
 });
 

@@ -13,7 +13,7 @@ import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useMemberName } from '../../../hooks/useRecords';
 import { useWorkspace } from '../../../hooks/useSession';
 import { joinCaption } from '../../../utils/text';
-import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
+import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { usePhotoUploadState } from '../hooks/usePhotoUploadState';
 import { retryPhotoUpload, sharePhoto } from '../services/photoCommands';
 import CaptionSheet from './CaptionSheet';
@@ -28,7 +28,7 @@ export default function PhotoDetails({ project, photo }) {
   const authorName = useMemberName(photo.ownerId);
   const uploadState = usePhotoUploadState(photo);
   const retryUpload = useCommand(retryPhotoUpload);
-  const [share] = useExclusiveCommand(sharePhoto);
+  const [share] = useBusyCommand(sharePhoto);
   const deleteWithUndo = useDeleteWithUndo();
   const [captionedPhoto, setCaptionedPhoto] = useState(null);
 

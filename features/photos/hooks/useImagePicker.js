@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import MenuSheet from '../../../components/sheets/MenuSheet';
 import PermissionSheet from '../../../components/sheets/PermissionSheet';
-import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
+import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { pickImages } from '../services/imagePicking';
 
 /**
@@ -9,7 +9,7 @@ import { pickImages } from '../services/imagePicking';
  * Render `sheet`: it is the menu that `chooseSource` opens, or a denied permission's explanation.
  */
 export function useImagePicker({ title, allowsMultiple = false, photoProjectId, onPick }) {
-  const [pick] = useExclusiveCommand(pickImages);
+  const [pick] = useBusyCommand(pickImages);
   const [isChoosing, setIsChoosing] = useState(false);
   const [deniedPermission, setDeniedPermission] = useState(null);
 
