@@ -1,3 +1,4 @@
+import { PLACES } from '../places';
 import { getRelativeDate } from './createFirm';
 
 const CLIENTS = {
@@ -17,140 +18,97 @@ const CLIENTS = {
   },
 };
 
-// key, title, client, address, lat, lng, stage, start day, due day, whether the crew is assigned
-const PROJECTS = [
-  [
-    'kitchenRewire',
-    'Kitchen rewire',
-    'lettings',
-    '14 Elm Road, Bristol',
-    51.4672,
-    -2.5931,
-    'execution',
-    -9,
-    32,
-    true,
-  ],
-  [
-    'loftConversion',
-    'Loft conversion',
-    'marsh',
-    '3 Hill View, Bristol',
-    51.4768,
-    -2.6152,
-    'quoting',
-    21,
-    56,
-    false,
-  ],
-  [
-    'shopLighting',
-    'Shop lighting',
-    'books',
-    '88 North Street, Bristol',
-    51.4638,
-    -2.5669,
-    'completion',
-    -24,
-    3,
-    true,
-  ],
-  [
-    'carCharger',
-    'Car charger',
-    'okonkwo',
-    '27 Cotham Vale, Bristol',
-    51.4512,
-    -2.6048,
-    'quoting',
-    14,
-    null,
-    false,
-  ],
-  [
-    'cafeFitOut',
-    'Café fit-out',
-    'cafe',
-    '112 Stapleton Road, Bristol',
-    51.4791,
-    -2.5722,
-    'planning',
-    8,
-    45,
-    true,
-  ],
-  [
-    'surgeryAlarm',
-    'Fire alarm upgrade',
-    'surgery',
-    '6 Redland Park, Bristol',
-    51.4621,
-    -2.6191,
-    'execution',
-    -4,
-    11,
-    false,
-  ],
-  [
-    'flatInspection',
-    'Flat 2 inspection',
-    'lettings',
-    '41 Ashley Down Road, Bristol',
-    51.4545,
-    -2.5795,
-    'planning',
-    4,
-    5,
-    false,
-  ],
-  [
-    'gardenOffice',
-    'Garden office supply',
-    'marsh',
-    '9 Orchard Lane, Bristol',
-    51.4851,
-    -2.5988,
-    'closed',
-    -70,
-    -52,
-    true,
-  ],
-];
+// `startDay` and `dueDay` count from today. Each address is in dev/places.js.
+const PROJECTS = {
+  kitchenRewire: {
+    title: 'Kitchen rewire',
+    clientKey: 'lettings',
+    address: '14 Elm Road, Bristol',
+    stage: 'execution',
+    startDay: -9,
+    dueDay: 32,
+    hasCrew: true,
+    description:
+      'Full kitchen rewire with a new consumer unit, eight double sockets and under-cabinet lighting.',
+    accessNotes: 'Key safe by the side gate. Park on Elm Road after 10.',
+  },
+  loftConversion: {
+    title: 'Loft conversion',
+    clientKey: 'marsh',
+    address: '3 Hill View, Bristol',
+    stage: 'quoting',
+    startDay: 21,
+    dueDay: 56,
+  },
+  shopLighting: {
+    title: 'Shop lighting',
+    clientKey: 'books',
+    address: '88 North Street, Bristol',
+    stage: 'completion',
+    startDay: -24,
+    dueDay: 3,
+    hasCrew: true,
+  },
+  carCharger: {
+    title: 'Car charger',
+    clientKey: 'okonkwo',
+    address: '27 Cotham Vale, Bristol',
+    stage: 'quoting',
+    startDay: 14,
+  },
+  cafeFitOut: {
+    title: 'Café fit-out',
+    clientKey: 'cafe',
+    address: '112 Stapleton Road, Bristol',
+    stage: 'planning',
+    startDay: 8,
+    dueDay: 45,
+    hasCrew: true,
+  },
+  surgeryAlarm: {
+    title: 'Fire alarm upgrade',
+    clientKey: 'surgery',
+    address: '6 Redland Park, Bristol',
+    stage: 'execution',
+    startDay: -4,
+    dueDay: 11,
+  },
+  flatInspection: {
+    title: 'Flat 2 inspection',
+    clientKey: 'lettings',
+    address: '41 Ashley Down Road, Bristol',
+    stage: 'planning',
+    startDay: 4,
+    dueDay: 5,
+  },
+  gardenOffice: {
+    title: 'Garden office supply',
+    clientKey: 'marsh',
+    address: '9 Orchard Lane, Bristol',
+    stage: 'closed',
+    startDay: -70,
+    dueDay: -52,
+    hasCrew: true,
+  },
+};
 
 /** Adds the clients and a project in every stage. Returns both by key. */
 export function seedProjects({ firm, crew }) {
   const clients = {};
-  for (const [key, fields] of Object.entries(CLIENTS))
+  for (const [key, fields] of Object.entries(CLIENTS)) {
     clients[key] = firm.add('participants', { kind: 'client', ...fields });
+  }
 
   const projects = {};
-  for (const [
-    key,
-    title,
-    clientKey,
-    address,
-    lat,
-    lng,
-    stage,
-    startDay,
-    dueDay,
-    hasCrew,
-  ] of PROJECTS) {
+  for (const [key, sample] of Object.entries(PROJECTS)) {
+    const { clientKey, startDay, dueDay, hasCrew, ...fields } = sample;
     projects[key] = firm.addProject({
-      title,
+      ...fields,
+      ...PLACES.find((place) => place.address === fields.address),
       client: clients[clientKey],
-      address,
-      lat,
-      lng,
-      stage,
       startDate: getRelativeDate(startDay),
-      dueDate: dueDay === null ? null : getRelativeDate(dueDay),
+      dueDate: dueDay === undefined ? null : getRelativeDate(dueDay),
       assigneeIds: hasCrew ? crew.map((member) => member.uid) : [],
-      ...(key === 'kitchenRewire' && {
-        description:
-          'Full kitchen rewire with a new consumer unit, eight double sockets and under-cabinet lighting.',
-        accessNotes: 'Key safe by the side gate. Park on Elm Road after 10.',
-      }),
     });
   }
   return { clients, projects };

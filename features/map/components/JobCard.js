@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
 import ProgressBar from '../../../components/ProgressBar';
 import QuickAction from '../../../components/QuickAction';
 import Row from '../../../components/Row';
@@ -27,7 +28,7 @@ function describeProgress({ doneCount, totalCount }) {
   return totalCount === 0 ? 'No tasks' : `${doneCount} of ${formatCount(totalCount, 'task')}`;
 }
 
-export default function JobCard({ job }) {
+export default function JobCard({ job, onClose }) {
   const { project, stage } = job;
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
@@ -44,6 +45,13 @@ export default function JobCard({ job }) {
             {project.title}
           </Text>
           <StageBadge stage={stage} />
+          <IconButton
+            icon="close"
+            label="Close job card"
+            color="secondary"
+            style={styles.close}
+            onPress={onClose}
+          />
         </Row>
         <Text variant="caption" numberOfLines={2}>
           {joinCaption(project.clientName, project.address)}
@@ -85,8 +93,14 @@ export default function JobCard({ job }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.lg },
+  card: {
+    gap: 10,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
   header: { gap: SPACING.xs },
+  close: { margin: -10, marginLeft: -SPACING.sm },
   fill: { flex: 1 },
   status: { minHeight: 24, rowGap: SPACING.xs },
   summary: { flexGrow: 1, flexShrink: 1 },

@@ -1,47 +1,115 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import CardList from '../../../components/CardList';
-import SearchField from '../../../components/forms/SearchField';
-import IconButton from '../../../components/IconButton';
-import Screen from '../../../components/Screen';
-import SettingsButton from '../../../components/SettingsButton';
-import { selectCanActivateProject } from '../../../domain/plans';
-import { useIsOwner, useStableSelector } from '../../../hooks/useRecords';
-import UpgradeSheet from '../../plans/components/UpgradeSheet';
-import { searchJobs, selectJobs } from '../services/jobSelectors';
-import JobCard from './JobCard';
-import JobRow from './JobRow';
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../../../constants/colors';
+import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
+import { useIsOwner } from '../../../hooks/useRecords';
+import { useServices } from '../../../hooks/useServices';
+import { useProjectLimit } from '../../projects/hooks/useProjectLimit';
+import { useJobCamera } from '../hooks/useJobCamera';
+import { useJobOrder } from '../hooks/useJobOrder';
+import { useMapLayout } from '../hooks/useMapLayout';
+import { useMapState } from '../hooks/useMapState';
+import { useUserPosition } from '../hooks/useUserPosition';
+import JobCardSheet from './JobCardSheet';
+import JobList from './JobList';
+import JobListSheet from './JobListSheet';
+import JobPins from './JobPins';
+import LocateButton from './LocateButton';
+import MapButton from './MapButton';
+import MapHeader from './MapHeader';
 
+/** The Map tab. In a build without a map, the job list fills the screen. */
 export default function JobMap() {
   const navigation = useNavigation();
+  const hasMap = useServices().device.MapView !== null;
   const isOwner = useIsOwner();
-  const state = useStableSelector((currentState) => currentState);
-  const [query, setQuery] = useState('');
-  const [selectedId, setSelectedId] = useState(null);
-  const [isUpgrading, setIsUpgrading] = useState(false);
-  const jobs = searchJobs(selectJobs(state), query);
-  const selectedJob = jobs.find((job) => job.id === selectedId);
-  const addProject = () =>
-    selectCanActivateProject(state) ? navigation.navigate('ProjectForm') : setIsUpgrading(true);
+  const { checkProjectLimit, upgradeSheet } = useProjectLimit();
+  const userPosition = useUserPosition();
+  const { position } = userPosition;
+  const [order, changeOrder] = useJobOrder(userPosition);
+  const state = useMapState({ hasMap });
+  const { search, selectedJob } = state;
+  const layout = useMapLayout({
+    hasCard: Boolean(selectedJob),
+    isListEmpty: search.jobs.length === 0,
+  });
+  const camera = useJobCamera({ search, selectedJob, position, aspectRatio: layout.aspectRatio });
+
+  function startProject(coordinate) {
+    if (!checkProjectLimit()) return;
+    state.clearSearch();
+    navigation.navigate('ProjectForm', { coordinate });
+  }
+
+  const buttonStyle = hasMap ? { bottom: layout.listHeight } : styles.buttonsOverList;
   return (
-    <Screen>
-      <SearchField
-        placeholder="Search jobs, clients, addresses"
-        value={query}
-        onChangeText={setQuery}
-        onFocus={() => setSelectedId(null)}
-      />
-      <SettingsButton />
-      {isOwner && <IconButton icon="add" label="New project" onPress={addProject} />}
-      {selectedJob ? (
-        <JobCard job={selectedJob} />
-      ) : (
-        <CardList
-          items={jobs}
-          renderRow={(job) => <JobRow job={job} onPress={() => setSelectedId(job.id)} />}
+    <View style={styles.screen} onLayout={layout.onScreenLayout}>
+      {hasMap && (
+        <JobPins
+          jobs={search.jobs}
+          selectedJob={selectedJob}
+          camera={camera}
+          topInset={layout.mapTopInset}
+          bottomInset={layout.mapBottomInset}
+          showsUserLocation={position !== null}
+          onSelect={state.showJob}
+          onPress={state.clearSelection}
+          onLongPress={isOwner ? startProject : undefined}
         />
       )}
-      {isUpgrading && <UpgradeSheet reason="projects" onClose={() => setIsUpgrading(false)} />}
-    </Screen>
+      <MapHeader
+        search={search}
+        onQueryChange={state.setQuery}
+        onFilterChange={state.setFilter}
+        onSearchFocus={state.startSearch}
+        onSearchSubmit={state.collapseList}
+        onLayout={layout.onHeaderLayout}
+      />
+      {!selectedJob && !state.isListExpanded && (
+        <View style={[styles.buttons, buttonStyle]}>
+          {hasMap && <LocateButton userPosition={userPosition} onLocate={camera.centerOn} />}
+          {isOwner && <MapButton icon="add" label="New project" isPrimary onPress={startProject} />}
+        </View>
+      )}
+      {(!selectedJob || !hasMap) && (
+        <JobListSheet
+          topInset={layout.sheetTopInset}
+          collapsedHeight={hasMap ? layout.listHeight : null}
+          isExpanded={state.isListExpanded}
+          onExpandedChange={state.setIsListExpanded}
+        >
+          <JobList
+            search={search}
+            order={order}
+            position={position}
+            onOrderChange={changeOrder}
+            onSelect={state.showJob}
+          />
+        </JobListSheet>
+      )}
+      {selectedJob && (
+        <JobCardSheet
+          job={selectedJob}
+          topInset={layout.sheetTopInset}
+          onLayout={layout.onCardLayout}
+          onClose={state.clearSelection}
+        />
+      )}
+      {userPosition.permissionSheet}
+      {upgradeSheet}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.page },
+  buttons: {
+    position: 'absolute',
+    right: PAGE_MARGIN,
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  buttonsOverList: { bottom: 0, zIndex: 1 },
+});

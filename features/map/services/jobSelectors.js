@@ -1,23 +1,35 @@
 import { selectProjectStage } from '../../../domain/projectProgress';
 import { selectRecords } from '../../../domain/records/selectors';
+import { isProjectActive } from '../../../domain/stages';
 import { memoizeByReference } from '../../../utils/memoizeByReference';
-import { createSearchMatcher, normalizeText } from '../../../utils/text';
 
-// A job is `{ id, project, stage }`: a project with its derived stage.
+// A job is `{ id, lat, lng, project, stage }`: a project with its derived stage. It keeps its
+// reference until either changes, so an edit to a project's children does not redraw the map.
 
-const getSearchText = memoizeByReference(({ title, clientName, address }) =>
-  normalizeText(`${title} ${clientName} ${address}`),
-);
+const getJobsByStage = memoizeByReference(() => ({}));
 
-export function selectJobs(state) {
-  return selectRecords(state, 'projects').map((project) => ({
-    id: project.id,
-    project,
-    stage: selectProjectStage(state, project),
-  }));
+function getJob(project, stage) {
+  const jobsByStage = getJobsByStage(project);
+  jobsByStage[stage] ??= { id: project.id, lat: project.lat, lng: project.lng, project, stage };
+  return jobsByStage[stage];
 }
 
-export function searchJobs(jobs, query) {
-  const matchesQuery = createSearchMatcher(query);
-  return jobs.filter((job) => matchesQuery(getSearchText(job.project)));
+const listActiveProjects = memoizeByReference((projects) => projects.filter(isProjectActive));
+
+const listClosedJobs = memoizeByReference((projects) =>
+  projects
+    .filter((project) => project.stage === 'closed')
+    .map((project) => getJob(project, 'closed')),
+);
+
+export const selectJob = (state, project) => getJob(project, selectProjectStage(state, project));
+
+export function selectActiveJobs(state) {
+  return listActiveProjects(selectRecords(state, 'projects')).map((project) =>
+    selectJob(state, project),
+  );
+}
+
+export function selectClosedJobs(state) {
+  return listClosedJobs(selectRecords(state, 'projects'));
 }

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import EmptyState from '../../../components/EmptyState';
+import SkeletonRows from '../../../components/SkeletonRows';
+import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
+import { STAGES } from '../../../domain/stages';
+import { useIsOwner } from '../../../hooks/useRecords';
+import { useServices } from '../../../hooks/useServices';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+
+function describeEmptyList({ search, isOwner, hasMap }) {
+  if (search.hasJobs && search.hasQuery) {
+    return {
+      icon: 'search-outline',
+      tone: 'grey',
+      title: 'No jobs match',
+      message: 'Check the spelling, or try part of a client’s name or a street.',
+    };
+  }
+  if (search.filter !== 'all') {
+    return {
+      icon: `${STAGES[search.filter].icon}-outline`,
+      tone: 'grey',
+      title: 'No jobs at this stage',
+      message: 'Choose another stage above.',
+    };
+  }
+  const icon = 'location-outline';
+  if (!isOwner) {
+    return {
+      icon,
+      title: search.hasJobs ? 'No active jobs' : 'No jobs for you yet',
+      message: 'Jobs appear here when the owner adds you to them.',
+    };
+  }
+  return {
+    icon,
+    title: search.hasJobs ? 'No active jobs' : 'No projects yet – add your first job site.',
+    message: hasMap ? 'Tap +, or press and hold the map to drop a pin.' : 'Tap + to add one.',
+  };
+}
+
+/** Says why the job list is empty, and what to do next. */
+export default function NoJobs({ search }) {
+  const isOwner = useIsOwner();
+  const hasMap = useServices().device.MapView !== null;
+  const isConnecting = useSyncStatus(
+    ({ isLive, isOffline, lastSyncedAt }) => !isLive && !isOffline && lastSyncedAt === null,
+  );
+  if (!search.hasJobs && isConnecting) return <SkeletonRows rowCount={2} style={styles.skeleton} />;
+  return <EmptyState {...describeEmptyList({ search, isOwner, hasMap })} style={styles.empty} />;
+}
+
+const styles = StyleSheet.create({
+  skeleton: { padding: PAGE_MARGIN },
+  empty: {
+    alignSelf: 'center',
+    maxWidth: 320,
+    paddingTop: SPACING.lg,
+    paddingHorizontal: PAGE_MARGIN,
+  },
+});
