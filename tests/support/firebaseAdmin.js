@@ -6,12 +6,12 @@ import { createRecordId } from '../../domain/records/changes';
 import { registerCleanup } from './cleanup';
 
 /** The Admin SDK's `{ firestore, auth }` on the emulators, for the current test. */
-export function createAdminClient() {
+export function createAdminClient({ projectId = PROJECT_ID } = {}) {
   if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST)
     throw new Error('FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set');
   // Without this, the SDK probes Google's metadata server for credentials.
   process.env.METADATA_SERVER_DETECTION = 'none';
-  const app = initializeApp({ projectId: PROJECT_ID }, createRecordId());
+  const app = initializeApp({ projectId }, createRecordId());
   const firestore = getFirestore(app);
   registerCleanup(() => firestore.terminate().then(() => deleteApp(app)));
   return { firestore, auth: getAuth(app) };

@@ -1,4 +1,59 @@
-// UNIMPLEMENTED
+import { useState } from 'react';
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import TextButton from '../../../components/TextButton';
+import { useUser } from '../../../hooks/useRecords';
+import AccountLoading from '../../accounts/components/AccountLoading';
+import DeleteAccountButton from '../../settings/components/DeleteAccountButton';
+import { useInvitations } from '../hooks/useInvitations';
+import DepartureStep from './DepartureStep';
+import GateScreen from './GateScreen';
+import InvitationStep from './InvitationStep';
+import VerifyEmailStep from './VerifyEmailStep';
+
+function UnfinishedDeletionStep() {
+  return (
+    <GateScreen
+      title="Almost deleted"
+      subtitle="Deleting your account stopped partway. Run it again to remove the rest."
+    >
+      <DeleteAccountButton />
+    </GateScreen>
+  );
+}
+
+function LookupFailureStep({ invitations, onSkip }) {
+  return (
+    <GateScreen title="Setout" subtitle="Checking whether a crew has invited you…">
+      <Notice
+        kind="error"
+        message="Couldn’t check for an invitation. Check your connection and try again."
+      />
+      <Button label="Retry" onPress={invitations.refetch} />
+      <TextButton label="Set up my own company instead" onPress={onSkip} />
+    </GateScreen>
+  );
+}
+
+/** Shows `children`, Company setup, only when the user has no invitation or departure to see first. */
 export default function InvitationGate({ children }) {
-  return children;
+  const departureReason = useUser()?.departureReason;
+  const invitations = useInvitations();
+  const [isSkipped, setIsSkipped] = useState(false);
+  const skip = () => setIsSkipped(true);
+  const { data } = invitations;
+
+  if (departureReason === 'deletingAccount') return <UnfinishedDeletionStep />;
+  if (isSkipped) return children;
+  if (data?.needsVerification)
+    return <VerifyEmailStep onVerified={invitations.refetch} onSkip={skip} />;
+  if (data?.invites.length > 0) return <InvitationStep invites={data.invites} onSkip={skip} />;
+  if (departureReason)
+    return <DepartureStep reason={departureReason} invitations={invitations} onSkip={skip} />;
+  if (data) return children;
+  return invitations.isError ? (
+    <LookupFailureStep invitations={invitations} onSkip={skip} />
+  ) : (
+    <AccountLoading />
+  );
 }

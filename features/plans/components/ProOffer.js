@@ -1,12 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import OfflineNotice from '../../../components/OfflineNotice';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import TextButton from '../../../components/TextButton';
 import { useContactActions } from '../../../hooks/useContactActions';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useWorkspace } from '../../../hooks/useSession';
+import { useRequest } from '../../../hooks/useRequest';
+import { useServices } from '../../../hooks/useServices';
 import { useIsOffline } from '../../../hooks/useSyncStatus';
 import { useToast } from '../../../hooks/useToast';
 import { purchasePro, restorePro } from '../services/planCommands';
@@ -19,30 +20,28 @@ const STATUS_MESSAGES = {
   unavailable: 'Purchases aren’t available in this version of Setout.',
 };
 
+const runPlanCommand = (workspace, command) => command(workspace);
+
 function PurchaseControls({ offer, onUpgraded }) {
-  const workspace = useWorkspace();
-  const describeError = useErrorMessage();
   const showToast = useToast();
-  const request = useMutation({
-    mutationFn: (command) =>
-      command(workspace).catch((error) => Promise.reject(new Error(describeError(error)))),
+  const request = useRequest(runPlanCommand, {
     onSuccess(status) {
       if (status !== 'purchased') return;
       showToast({ message: 'You’re on Setout Pro' });
       onUpgraded?.();
     },
   });
-  const isRestoring = request.isPending && request.variables === restorePro;
-  const statusMessage = STATUS_MESSAGES[request.data];
+  const isRestoring = request.isPending && request.input === restorePro;
+  const statusMessage = STATUS_MESSAGES[request.result];
   return (
     <>
       {statusMessage && <Notice message={statusMessage} />}
-      {request.isError && <Notice kind="error" message={request.error.message} />}
+      {request.errorMessage && <Notice kind="error" message={request.errorMessage} />}
       <Button
         label="Subscribe to Pro"
         isBusy={request.isPending && !isRestoring}
         disabled={isRestoring}
-        onPress={() => request.mutate(purchasePro)}
+        onPress={() => request.run(purchasePro)}
       />
       <Text variant="caption" align="center">
         {`Renews at ${offer.price} a ${offer.period} until you cancel in your store account. Cancelling deletes nothing.`}
@@ -50,14 +49,14 @@ function PurchaseControls({ offer, onUpgraded }) {
       <TextButton
         label={isRestoring ? 'Restoring…' : 'Restore purchases'}
         disabled={request.isPending}
-        onPress={() => request.mutate(restorePro)}
+        onPress={() => request.run(restorePro)}
       />
     </>
   );
 }
 
 function OfferState({ offerQuery, onUpgraded }) {
-  const { config } = useWorkspace().services;
+  const { config } = useServices();
   const { startEmail } = useContactActions();
   const isOffline = useIsOffline();
   if (offerQuery.data === null) {
@@ -68,11 +67,7 @@ function OfferState({ offerQuery, onUpgraded }) {
       />
     );
   }
-  if (isOffline) {
-    return (
-      <Notice kind="warning" icon="cloud-offline-outline" message="Upgrading needs a connection." />
-    );
-  }
+  if (isOffline) return <OfflineNotice message="Upgrading needs a connection." />;
   if (offerQuery.data) return <PurchaseControls offer={offerQuery.data} onUpgraded={onUpgraded} />;
   if (offerQuery.isFetching) return <Button label="Getting the price…" isBusy />;
   return (
@@ -86,7 +81,7 @@ function OfferState({ offerQuery, onUpgraded }) {
 
 /** What Pro gives and costs, and the way to buy or restore it. */
 export default function ProOffer({ onUpgraded }) {
-  const { billing, config } = useWorkspace().services;
+  const { billing, config } = useServices();
   const { openUrl } = useContactActions();
   const offerQuery = useQuery({ queryKey: ['proOffer'], queryFn: () => billing.getOffer() });
   return (

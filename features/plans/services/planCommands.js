@@ -1,4 +1,9 @@
+import { hasProPlan } from '../../../domain/plans';
+import { selectCompany } from '../../../domain/records/selectors';
 import { UserError } from '../../../utils/UserError';
+
+// Stores renew a subscription up to a day before it ends.
+const RENEWAL_WINDOW_MS = 86400000;
 
 async function redeemStoreResult({ backend }, storeRequest) {
   const { status, receipt } = await storeRequest.catch((error) => {
@@ -27,7 +32,8 @@ export function restorePro({ services }) {
 }
 
 /** Sends the server a renewal, or a purchase that the store completed after the sheet closed. */
-export async function reconcilePlan({ services }) {
+export async function reconcilePlan({ services, store }) {
+  if (hasProPlan(selectCompany(store.getState()), Date.now() + RENEWAL_WINDOW_MS)) return;
   const { plan, receipt } = await services.billing.getPlan();
   if (plan === 'pro') await services.backend.callFunction('verifyPurchase', { receipt });
 }

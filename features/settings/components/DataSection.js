@@ -5,6 +5,7 @@ import Section from '../../../components/Section';
 import { useIsOwner } from '../../../hooks/useRecords';
 import { useIsOffline, useUnsyncedCounts } from '../../../hooks/useSyncStatus';
 import { formatCount } from '../../../utils/text';
+import ExportRow from './ExportRow';
 
 function describeSync({ isOffline, waitingCount, failedCount }) {
   if (failedCount > 0) return `${formatCount(failedCount, 'change')} couldn’t sync`;
@@ -35,12 +36,7 @@ export default function DataSection() {
             onPress={() => navigation.navigate('RecentlyDeleted')}
           />
         )}
-        <LinkRow
-          icon="ban-outline"
-          title="Blocked users"
-          subtitle="People hidden from you in the forum"
-          onPress={() => navigation.navigate('BlockedUsers')}
-        />
+        <ExportRow />
       </Card>
     </Section>
   );

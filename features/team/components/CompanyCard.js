@@ -11,6 +11,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useCompany, useRecords } from '../../../hooks/useRecords';
 import { formatCount, joinCaption } from '../../../utils/text';
 import PlanBadge from '../../plans/components/PlanBadge';
+import TimesheetsRow from '../../timesheets/components/TimesheetsRow';
 
 const LOGO_SIZE = 48;
 
@@ -48,6 +49,7 @@ export default function CompanyCard() {
         subtitle={itemCount > 0 ? formatCount(itemCount, 'item') : 'Your usual rates and materials'}
         onPress={() => navigation.navigate('PriceBook')}
       />
+      <TimesheetsRow />
     </Card>
   );
 }
