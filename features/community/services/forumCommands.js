@@ -1,0 +1,62 @@
+import { createRecord, updateRecord } from '../../../domain/records/changes';
+import { selectUser } from '../../../domain/records/selectors';
+
+const LABEL_EXCERPT_LENGTH = 40;
+
+function describePost({ title, body }) {
+  const characters = [...(title || body).replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, LABEL_EXCERPT_LENGTH).join('');
+  return `“${excerpt}${characters.length > LABEL_EXCERPT_LENGTH ? '…' : ''}”`;
+}
+
+export function acceptGuidelines({ store }) {
+  return store.commit((state) => ({
+    label: 'Accept the community guidelines',
+    changes: [updateRecord('users', selectUser(state), { guidelinesAcceptedAt: Date.now() })],
+  }));
+}
+
+/** Starts a thread, or with `threadId` replies to one. */
+export function createPost({ store }, fields) {
+  return store.commit((state) => ({
+    label: `Post ${describePost(fields)}`,
+    changes: [
+      createRecord('forumPosts', {
+        ...fields,
+        authorName: selectUser(state).name,
+        postedAt: Date.now(),
+      }),
+    ],
+  }));
+}
+
+export function updatePost({ store }, post, content) {
+  return store.commit({
+    label: `Edit post ${describePost(post)}`,
+    changes: [updateRecord('forumPosts', post, content)],
+  });
+}
+
+/** Erases the text too, because everyone can read the tombstone. */
+export function deletePost({ store }, post) {
+  return store.commit({
+    label: `Delete post ${describePost(post)}`,
+    changes: [updateRecord('forumPosts', post, { deleted: true, title: '', body: '' })],
+  });
+}
+
+/** `post` is the record as it was before `deletePost`. */
+export function restorePost({ store }, post) {
+  const { title, body } = post;
+  return store.commit({
+    label: `Restore post ${describePost(post)}`,
+    changes: [updateRecord('forumPosts', post, { deleted: false, title, body })],
+  });
+}
+
+export function reportPost({ store }, post, reason) {
+  return store.commit({
+    label: `Report a post by ${post.authorName}`,
+    changes: [createRecord('reports', { id: post.id, reason })],
+  });
+}

@@ -1,0 +1,5 @@
+import ThreadForm from '../features/community/components/ThreadForm';
+
+export default function PostFormScreen({ route }) {
+  return <ThreadForm post={route.params?.post} />;
+}
