@@ -7,13 +7,16 @@ import Touchable from './Touchable';
 
 /**
  * `leading` and `trailing` are part of the pressable area. `leadingControl` and `trailingControl`
- * are buttons of their own, kept outside it so that screen readers reach them.
+ * are buttons of their own, kept outside it so that screen readers reach them. A line count
+ * of 0 is unlimited.
  */
 export default function ListRow({
   title,
   titleColor,
+  titleLineCount = 3,
   subtitle,
   subtitleColor,
+  subtitleLineCount = 2,
   leading,
   trailing,
   leadingControl,
@@ -39,14 +42,14 @@ export default function ListRow({
       >
         {leading}
         <View style={styles.texts}>
-          <Text variant="row" color={titleColor} numberOfLines={3}>
+          <Text variant="row" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (
             <Text
               variant="caption"
               color={subtitleColor ?? (isSelected ? 'secondary' : 'muted')}
-              numberOfLines={2}
+              numberOfLines={subtitleLineCount}
             >
               {subtitle}
             </Text>
