@@ -14,6 +14,7 @@ import { createMediaServerClient } from '../../functions/support/createMediaServ
 import { createMediaApp } from '../../media-server/createMediaApp';
 import { createHttpMediaStore } from '../../services/mediaServer/createHttpMediaStore';
 import { openWorkspace } from '../../services/session/openWorkspace';
+import { describeMediaStoreContract } from '../contracts/mediaStoreContract';
 import { registerCleanup } from '../support/cleanup';
 import { createEmulatorClient } from '../support/emulatorClient';
 import { createAdminClient } from '../support/firebaseAdmin';
@@ -108,6 +109,17 @@ async function startUpload(phone, key, contentLength) {
   );
   return { request, outcome };
 }
+
+describeMediaStoreContract('the HTTP adapter', async () => {
+  const { mediaStore, createFile } = await connectPhone('assigned');
+  return {
+    mediaStore,
+    createKey: () => createKey('assigned'),
+    createRefusedKey: () => createKey('owner'),
+    createFile: async (content) => (await createFile(content)).uri,
+    readUrl: async (url) => Buffer.from(await (await fetch(url)).arrayBuffer()),
+  };
+});
 
 test('a collaborator’s photo reaches the owner’s phone', async () => {
   const [collaborator, owner] = [
