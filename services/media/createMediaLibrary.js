@@ -47,6 +47,15 @@ export async function createMediaLibrary(options) {
     });
   }
 
+  /** Queues a refused file again, with its thumbnail. */
+  async function retryUpload(key) {
+    const failedJobs = listJobs().filter(
+      (job) => job.state === 'failed' && [job.key, getPrimaryKey(job)].includes(key),
+    );
+    for (const job of failedJobs) await queue.saveJob({ ...job, state: 'pending' });
+    queue.runNow();
+  }
+
   async function discardUpload(key) {
     await queue.removeJob(key);
     await mediaFiles.removeFile(key);
@@ -129,7 +138,7 @@ export async function createMediaLibrary(options) {
     uploads: queue.status,
     commitWithFiles,
     getUri,
-    retryUpload: queue.retryJob,
+    retryUpload,
     resumeUploads: queue.runNow,
     discardUpload,
     removeAllFiles: mediaFiles.removeAllFiles,

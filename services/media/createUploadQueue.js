@@ -112,17 +112,11 @@ export async function createUploadQueue({ storage, storedKeys, canUpload, upload
     run();
   }
 
-  async function retryJob(key) {
-    const job = status.getState().jobs[key];
-    if (job) await saveJob({ ...job, state: 'pending' });
-    runNow();
-  }
-
   function close() {
     isClosed = true;
     cancelRetries();
     currentAttempt?.abort();
   }
 
-  return { status, saveJob, removeJob, retryJob, run, runNow, close };
+  return { status, saveJob, removeJob, run, runNow, close };
 }

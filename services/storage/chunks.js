@@ -1,18 +1,20 @@
 // A partition is stored as chunks. A chunk is `{ [collection]: { [id]: record } }`.
 
 // Small enough that an edit rewrites little, and far below Android's 2 MB row limit.
-const MAX_CHUNK_LENGTH = 40000;
+const MAX_CHUNK_LENGTH = 28000;
 // Leaves room to grow, so that each longer edit does not split off another tiny chunk.
-const PACKED_CHUNK_LENGTH = 32000;
+const PACKED_CHUNK_LENGTH = 24000;
 
 /** Merges `chunks` into one table per collection. A later chunk wins a duplicate id. */
 export function mergeChunks(chunks) {
-  if (chunks.length === 1) return { ...chunks[0] };
   const tables = {};
   for (const chunk of chunks) {
-    for (const collection in chunk) {
-      tables[collection] = Object.assign(tables[collection] ?? {}, chunk[collection]);
-    }
+    for (const collection in chunk) (tables[collection] ??= []).push(chunk[collection]);
+  }
+  for (const collection in tables) {
+    const parts = tables[collection];
+    // Tables are immutable, so one that fits in a chunk is shared and not copied.
+    tables[collection] = parts.length === 1 ? parts[0] : Object.assign({}, ...parts);
   }
   return tables;
 }

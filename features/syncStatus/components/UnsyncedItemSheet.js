@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -9,22 +8,13 @@ import MediaImage from '../../../components/MediaImage';
 import Sheet from '../../../components/sheets/Sheet';
 import Text from '../../../components/Text';
 import { RADII } from '../../../constants/layout';
-import { useCommand } from '../../../hooks/useCommand';
+import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { useWorkspace } from '../../../hooks/useSession';
 import { getItemAppearance } from '../services/itemAppearance';
 import { canRetryItem, listItemFiles, shareItemFile } from '../services/syncCommands';
 
 function FileRows({ files }) {
-  const shareFile = useCommand(shareItemFile);
-  // Android rejects a second share while one is open.
-  const [isSharing, setIsSharing] = useState(false);
-
-  async function handlePress(file) {
-    setIsSharing(true);
-    await shareFile(file);
-    setIsSharing(false);
-  }
-
+  const [shareFile, isSharing] = useBusyCommand(shareItemFile);
   return (
     <Card>
       {files.map((file) => {
@@ -43,7 +33,7 @@ function FileRows({ files }) {
             }
             trailing={<Icon name="share-outline" size={22} color="accent" />}
             disabled={isSharing}
-            onPress={() => handlePress(file)}
+            onPress={() => shareFile(file)}
           />
         );
       })}

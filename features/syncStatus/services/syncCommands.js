@@ -2,8 +2,8 @@ import { COLLECTIONS } from '../../../domain/collections';
 import { updateRecord } from '../../../domain/records/changes';
 import { getPrimaryKey, hasMediaKey, selectMediaRecord } from '../../../services/media/uploadJobs';
 import { partitionByDependence } from '../../../services/sync/entryDependencies';
-import { toFileName } from '../../../utils/text';
-import { UserError } from '../../../utils/UserError';
+import { splitFileName } from '../../files/services/fileTypes';
+import { shareMedia } from '../../files/services/shareMedia';
 
 // `item` is as in services/sync/unsyncedItems.js.
 
@@ -29,17 +29,10 @@ export function listItemFiles({ media }, item) {
   });
 }
 
-export async function shareItemFile({ media, services }, { key, mime, name }) {
-  const { files, sharing } = services.device;
-  const uri = await media.getUri(key);
-  if (!uri) throw new UserError('This file is no longer on this phone.');
-  const extension = key.slice(key.lastIndexOf('.'));
-  const title = name?.toLowerCase().endsWith(extension) ? name.slice(0, -extension.length) : name;
-  const fileName = `${toFileName(title ?? '') || 'Setout'}${extension}`;
-  await sharing.shareFile(await files.copyToTemporaryFile(uri, fileName), {
-    mime,
-    title: fileName,
-  });
+export function shareItemFile(workspace, { key, mime, name = 'Photo' }) {
+  const { baseName } = splitFileName(name);
+  const { extension } = splitFileName(key);
+  return shareMedia(workspace, { storageKey: key, mime, baseName, extension });
 }
 
 export function syncNow({ sync, media }) {
@@ -51,9 +44,8 @@ export const canRetryItem = (item) =>
   item.state === 'failed' && item.entry?.failure !== 'unreadable';
 
 export async function retryItems({ store, media }, items) {
-  for (const { entry, jobs = [] } of items) {
-    if (entry) await store.setEntryFailure(entry, null);
-    for (const job of jobs) await media.retryUpload(job.key);
+  for (const { id, entry } of items) {
+    await (entry ? store.setEntryFailure(entry, null) : media.retryUpload(id));
   }
 }
 
