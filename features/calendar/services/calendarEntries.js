@@ -4,7 +4,7 @@ import { isProjectActive } from '../../../domain/stages';
 import { indexNewestUpdates } from '../../../domain/statusUpdates';
 import { memoizeByReference } from '../../../utils/memoizeByReference';
 
-// An entry is `{ id, kind, record, projectId, firstDate, lastDate }`, plus `isDone` on a finished
+// An entry is `{ id, kind, record, projectId, firstDate, lastDate }`, plus `isDone` on a
 // task. Entries are cached per table, so a change converts only its own project's records again.
 
 /** In the order that they appear within a day. A deadline is overdue once its day has passed. */
@@ -39,10 +39,11 @@ const listTaskEntries = memoizeByReference((tasks) =>
     const updates = indexNewestUpdates(statusUpdateTable);
     return tasks
       .filter((task) => task.due)
-      .map((task) => ({
-        ...createEntry('task', task, task.due),
-        isDone: updates.get(task.id)?.status === 'done',
-      }));
+      .map((task) => {
+        const entry = createEntry('task', task, task.due);
+        entry.isDone = updates.get(task.id)?.status === 'done';
+        return entry;
+      });
   }),
 );
 
@@ -58,14 +59,13 @@ const listBookingEntries = memoizeByReference((bookings) =>
 
 function listActiveProjectEntries(state, project) {
   const getRecords = (collection) => selectRecords(state, collection, project.id);
-  return [
-    createEntry('projectStart', project, project.startDate),
-    ...(project.dueDate ? [createEntry('projectDue', project, project.dueDate)] : []),
-    ...listEventEntries(getRecords('events')),
-    ...listTaskEntries(getRecords('tasks'))(selectTable(state, 'statusUpdates', project.id)),
-    ...listPermitEntries(getRecords('permits')),
-    ...listBookingEntries(getRecords('resources')),
-  ];
+  return [createEntry('projectStart', project, project.startDate)].concat(
+    project.dueDate ? createEntry('projectDue', project, project.dueDate) : [],
+    listEventEntries(getRecords('events')),
+    listTaskEntries(getRecords('tasks'))(selectTable(state, 'statusUpdates', project.id)),
+    listPermitEntries(getRecords('permits')),
+    listBookingEntries(getRecords('resources')),
+  );
 }
 
 /** Every calendar entry, unordered. A closed project keeps only the events that have not ended. */

@@ -8,6 +8,8 @@ import { useServices } from '../../../hooks/useServices';
 import PinMarker from './PinMarker';
 
 const MARKER_SIZE = 32;
+// The press turns into a long press just before the drag starts, so a drag never opens the pin.
+const LONG_PRESS_DELAY_MS = 250;
 const DRAG_DELAY_MS = 300;
 const DRAGGED_SCALE = 1.6;
 
@@ -21,8 +23,6 @@ export default function CanvasPin({ pin, size, transform, isSelected, onPress, o
   // `{ startX, startY, position }` from the start of a drag until its result is saved.
   const drag = useSharedValue(null);
 
-  const confirmPickUp = () => haptics.confirm();
-
   async function saveDrag(position) {
     await onMove(pin, position);
     drag.set(null);
@@ -30,12 +30,10 @@ export default function CanvasPin({ pin, size, transform, isSelected, onPress, o
 
   // Window coordinates, because the platforms scale a zoomed view's own coordinates differently.
   const pan = Gesture.Pan()
-    .withTestId(`pin-${pin.number}-drag`)
     .enabled(Boolean(onMove))
     .activateAfterLongPress(DRAG_DELAY_MS)
     .onStart(({ absoluteX, absoluteY }) => {
       drag.set({ startX: absoluteX, startY: absoluteY, position: { x, y } });
-      scheduleOnRN(confirmPickUp);
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       const current = drag.get();
@@ -66,7 +64,13 @@ export default function CanvasPin({ pin, size, transform, isSelected, onPress, o
   return (
     <GestureDetector gesture={pan}>
       <Animated.View style={[styles.anchor, positionStyle]}>
-        <Touchable aria-label={`Pin ${pin.number}`} style={styles.target} onPress={onPress}>
+        <Touchable
+          aria-label={`Pin ${pin.number}`}
+          style={styles.target}
+          delayLongPress={LONG_PRESS_DELAY_MS}
+          onLongPress={onMove && (() => haptics.confirm())}
+          onPress={onPress}
+        >
           <PinMarker number={pin.number} size={MARKER_SIZE} isSelected={isSelected} />
         </Touchable>
       </Animated.View>

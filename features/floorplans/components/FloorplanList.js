@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Notice from '../../../components/Notice';
+import { SPACING } from '../../../constants/layout';
 import { useCommand } from '../../../hooks/useCommand';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useRecords } from '../../../hooks/useRecords';
@@ -23,13 +26,16 @@ export default function FloorplanList({ project, Layout }) {
   const records = useRecords('floorplans', project.id);
   const floorplans = useMemo(() => sortItems(records, ({ createdAt }) => createdAt), [records]);
   const add = useCommand(addFloorplan);
+  const [isAdding, setIsAdding] = useState(false);
   const openFloorplan = (floorplanId) =>
     navigation.navigate('Floorplan', { projectId: project.id, floorplanId });
 
   const picker = useImagePicker({
     title: 'Add a floorplan',
     onPick: async ({ uris }) => {
+      setIsAdding(true);
       const { isSuccess, value: floorplanId } = await add(project.id, uris[0]);
+      setIsAdding(false);
       if (isSuccess) openFloorplan(floorplanId);
     },
   });
@@ -44,7 +50,12 @@ export default function FloorplanList({ project, Layout }) {
       )}
       onAdd={canManage ? picker.chooseSource : undefined}
     >
+      {isAdding && (
+        <Notice icon="hourglass-outline" message="Adding the floorplan…" style={styles.notice} />
+      )}
       {picker.sheet}
     </Layout>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginTop: SPACING.sm } });

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import Card from '../../../components/Card';
 import CardList from '../../../components/CardList';
+import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import SyncBadge from '../../../components/SyncBadge';
 import Text from '../../../components/Text';
@@ -10,7 +12,6 @@ import PinMarker from './PinMarker';
 /** The notes under the image. Its height is fixed, so the image stays put as pins are added. */
 export default function PinList({ pins, canManage, onOpen }) {
   const hints = [
-    pins.length === 0 && 'No pins yet.',
     'Pinch or double-tap to zoom.',
     canManage && pins.length > 0 && 'Hold a pin to drag it.',
   ];
@@ -30,6 +31,15 @@ export default function PinList({ pins, canManage, onOpen }) {
       <CardList
         items={pins}
         renderRow={renderRow}
+        ListEmptyComponent={
+          <Card>
+            <ListRow
+              title="No pins yet"
+              subtitle={canManage && 'Mark a spot and add a note for the team.'}
+              leading={<IconTile icon="location-outline" />}
+            />
+          </Card>
+        }
         ListHeaderComponent={
           <Text variant="caption" style={styles.hint}>
             {hints.filter(Boolean).join(' ')}

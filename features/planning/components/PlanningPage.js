@@ -10,13 +10,14 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import Text from '../../../components/Text';
 import TextButton from '../../../components/TextButton';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
+import { formatCount } from '../../../utils/text';
 
 /** One of PLANNING_LISTS as a whole, virtualized screen. */
 export default function PlanningPage({
   list,
   project,
   items,
-  detail = items.length,
+  detail = formatCount(items.length, list.itemName),
   filter,
   noMatchesMessage,
   renderRow,
@@ -26,7 +27,7 @@ export default function PlanningPage({
   const navigation = useNavigation();
   const { title, itemName, icon, purpose } = list;
 
-  // The calendar opens this screen without the dashboard under it.
+  // Opened from the calendar there is no dashboard to return to, and popTo replaces this screen.
   function openProject() {
     const params = { projectId: project.id, segment: 'planning' };
     navigation.popTo('Project', params);

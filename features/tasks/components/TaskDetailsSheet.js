@@ -37,7 +37,7 @@ export default function TaskDetailsSheet({ project, task, onClose }) {
   ];
   return (
     <DetailsSheet
-      title={project.title}
+      title="Task details"
       icon="checkbox-outline"
       tone="green"
       details={details}
