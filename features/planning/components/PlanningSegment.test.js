@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import ListRow from '../../../components/ListRow';
 import ProgressBar from '../../../components/ProgressBar';
@@ -192,7 +193,7 @@ describe('floorplans', () => {
     // Gesture Handler applies a changed configuration asynchronously.
     const getTap = () => getByGestureTestId('zoomable-tap');
     await waitFor(() => expect(getTap().config.enabled).toBe(true));
-    await act(async () => fireGestureHandler(getTap(), [point]));
+    await act(async () => fireGestureHandler(getTap(), [{ ...point, state: State.ACTIVE }]));
   }
 
   test('a tap stores the pin as fractions of the image', async () => {
