@@ -16,7 +16,7 @@ import {
   NEWS_QUERY,
   THREADS_QUERY,
 } from './communityQueries';
-import { toRecord } from './createRemote';
+import { toRecord } from './toRecord';
 
 // Without it, the server's confirmation of a cached result is never delivered.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };

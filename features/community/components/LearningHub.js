@@ -8,7 +8,6 @@ import LinkRow from '../../../components/LinkRow';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import { formatReadingTime, groupArticlesByTopic, searchArticles } from '../../../domain/articles';
 import { useCompany } from '../../../hooks/useRecords';
-import { useServices } from '../../../hooks/useServices';
 import { useCachedList } from '../hooks/useCachedList';
 import ListPlaceholder from './ListPlaceholder';
 import OutdatedListNotice from './OutdatedListNotice';
@@ -27,7 +26,7 @@ const toListItems = ({ topic, articles }) => [
 
 export default function LearningHub() {
   const navigation = useNavigation();
-  const list = useCachedList('learning', useServices().backend.community.fetchLearningPage);
+  const list = useCachedList('learning');
   const tradeIds = useCompany()?.trades ?? [];
   const [query, setQuery] = useState('');
   const groups = groupArticlesByTopic(searchArticles(list.items, query), tradeIds);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { useServices } from '../../../hooks/useServices';
 import { useCachedList } from '../hooks/useCachedList';
 import ArticleByline from './ArticleByline';
 import PagedList from './PagedList';
@@ -30,7 +29,7 @@ function NewsCard({ article }) {
 }
 
 export default function NewsList() {
-  const news = useCachedList('news', useServices().backend.community.fetchNewsPage);
+  const news = useCachedList('news');
   return (
     <PagedList
       list={news}

@@ -7,6 +7,13 @@ import { readCachedList, writeCachedList } from '../services/listCache';
 
 const STALE_TIME_MS = 120000;
 
+// The client is looked up on each call, because the backend replaces one that has failed.
+const PAGE_FETCHERS = {
+  threads: (client, cursor) => client.fetchThreadPage(cursor),
+  news: (client, cursor) => client.fetchNewsPage(cursor),
+  learning: (client, cursor) => client.fetchLearningPage(cursor),
+};
+
 export const getListQueryKey = (listName) => ['communityList', listName];
 
 function getStatus({ isOffline, isReadingCache, query }) {
@@ -17,10 +24,10 @@ function getStatus({ isOffline, isReadingCache, query }) {
 }
 
 /**
- * A server-paged list whose first page is saved for offline reading. `fetchPage(cursor)` resolves to
- * `{ items, nextCursor }`. `status` is 'loading', 'offline', 'failed' or 'loaded'.
+ * A server-paged list whose first page is saved for offline reading. `listName` is a key of
+ * PAGE_FETCHERS. `status` is 'loading', 'offline', 'failed' or 'loaded'.
  */
-export function useCachedList(listName, fetchPage) {
+export function useCachedList(listName) {
   const { storage, services } = useWorkspace();
   const { reportError } = services.crashReporter;
   const { isLive, isOffline } = useSyncStatus(({ isLive, isOffline }) => ({ isLive, isOffline }));
@@ -31,7 +38,7 @@ export function useCachedList(listName, fetchPage) {
 
   async function fetchAndSavePage({ pageParam: cursor }) {
     try {
-      const page = await fetchPage(cursor);
+      const page = await PAGE_FETCHERS[listName](services.backend.community, cursor);
       // A full disk must not hide a page that has arrived.
       if (!cursor) writeCachedList(storage, listName, page.items).catch(reportError);
       return page;

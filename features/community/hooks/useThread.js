@@ -5,7 +5,6 @@ import { useServices } from '../../../hooks/useServices';
 import { useIsOffline } from '../../../hooks/useSyncStatus';
 import { getListQueryKey } from './useCachedList';
 import { useBlockedUserIds, useOwnPosts } from './useForumRecords';
-import { THREAD_LIST_NAME } from './useThreads';
 
 const REPLY_PAGE_SIZE = 50;
 
@@ -40,8 +39,7 @@ export function useThread(listedPost) {
   const handlePost = useEffectEvent((post) => {
     setServerPost(post);
     const isListOutdated = !ownPost && post?.serverUpdatedAt !== listedPost.serverUpdatedAt;
-    if (isListOutdated)
-      queryClient.invalidateQueries({ queryKey: getListQueryKey(THREAD_LIST_NAME) });
+    if (isListOutdated) queryClient.invalidateQueries({ queryKey: getListQueryKey('threads') });
   });
 
   // A listener that has failed is finished, so clearing `hasFailed` subscribes again.

@@ -2,11 +2,8 @@ import { useMemo } from 'react';
 import { mergeThreads } from '../../../domain/forum';
 import { selectSyncState, selectTable } from '../../../domain/records/selectors';
 import { useSelector } from '../../../hooks/useRecords';
-import { useServices } from '../../../hooks/useServices';
 import { useCachedList } from './useCachedList';
 import { useBlockedUserIds, useOwnPosts } from './useForumRecords';
-
-export const THREAD_LIST_NAME = 'threads';
 
 function selectUnsyncedPostIds(state) {
   const postIds = Object.keys(selectTable(state, 'forumPosts'));
@@ -15,7 +12,7 @@ function selectUnsyncedPostIds(state) {
 
 /** As `useCachedList`, with the user's own threads merged in and blocked authors left out. */
 export function useThreads() {
-  const list = useCachedList(THREAD_LIST_NAME, useServices().backend.community.fetchThreadPage);
+  const list = useCachedList('threads');
   const { items: serverThreads, isComplete } = list;
   const ownPosts = useOwnPosts();
   const unsyncedIds = useSelector(selectUnsyncedPostIds);
