@@ -82,7 +82,7 @@ export const voltageDrop = {
   title: 'Voltage drop',
   summary: 'Copper cable, single phase or DC',
   icon: 'trending-down-outline',
-  note: 'Length is one way. Published tables give the working figure, for a cable warmed by its load. This doesn’t check current-carrying capacity.',
+  note: 'Length is one way. ρ is 0.0175 Ω·mm²/m at 20 °C, and 0.0225 once the load has warmed the cable, as in published tables. This doesn’t check current-carrying capacity.',
   inputs: [
     {
       name: 'crossSection',
@@ -120,9 +120,9 @@ export const voltageDrop = {
   describe: (values, { formatInput, formatResult }) => ({
     figures: [
       { label: 'Cable at 20 °C', text: formatResult('voltage', values.coldDrop) },
-      { label: 'At working heat', text: formatResult('voltage', values.operatingDrop) },
+      { label: 'Cable warm', text: formatResult('voltage', values.operatingDrop) },
     ],
-    detail: `${formatResult('percentage', values.supplyRatio)} of ${formatInput('voltage', values.supply)} at working heat`,
+    detail: `${formatResult('percentage', values.supplyRatio)} of ${formatInput('voltage', values.supply)} when warm`,
     working: `2 × ${formatInput('length', values.length)} × ${formatInput('current', values.current)} × ρ ÷ ${formatResult('crossSection', values.crossSection)}`,
   }),
 };

@@ -74,7 +74,7 @@ export const bricks = {
         text: `${formatResult('count', brickCount)} ${brickCount === 1 ? 'brick' : 'bricks'}`,
       },
     ],
-    working: `${formatInput('area', area)} × ${formatResult('countPerArea', rate)} + ${formatInput('percentage', waste)} waste`,
+    working: `${formatInput('area', area)} × ${formatInput('countPerArea', rate)} + ${formatInput('percentage', waste)} waste`,
     material: { description: 'Bricks', qty: brickCount, unit: 'each' },
   }),
 };

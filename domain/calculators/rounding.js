@@ -7,10 +7,10 @@ export const roundUp = (value) => Math.ceil(removeFloatError(value));
 
 export const roundDown = (value) => Math.floor(removeFloatError(value));
 
-/** Two decimal places, or three significant digits below 1, so a small result never shows as 0. */
+/** Two decimal places, none from 1,000, and three significant digits below 1 so it is never 0. */
 export function roundResult(value) {
   const cleanValue = removeFloatError(value);
-  return cleanValue < 1
-    ? Number(cleanValue.toPrecision(3))
-    : Math.round(removeFloatError(cleanValue * 100)) / 100;
+  if (cleanValue < 1) return Number(cleanValue.toPrecision(3));
+  if (cleanValue >= 1000) return Math.round(cleanValue);
+  return Math.round(removeFloatError(cleanValue * 100)) / 100;
 }

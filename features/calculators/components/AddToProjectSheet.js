@@ -34,7 +34,7 @@ function QuantityFields({ form, unit }) {
           name="unitPrice"
           label="Unit price"
           suffix={currency}
-          hint="Empty uses your price book."
+          placeholder="Optional"
           style={styles.half}
         />
       )}

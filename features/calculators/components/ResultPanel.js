@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: COLORS.navy,
   },
-  figure: { flex: 1 },
+  figure: { flexGrow: 1, flexShrink: 1 },
   onlyValue: { fontSize: 38, lineHeight: 48 },
   pairedValue: { fontSize: 26, lineHeight: 48 },
 });
