@@ -65,7 +65,10 @@ test('a closed project, and deleting', async ({ app, sample, capture }) => {
   await capture('completion-not-started');
   await app.press('Project options');
   await capture('lifecycle-menu');
-  await app.press('Close');
+  await app.press(/^Move to Completion Start/);
+  await app.press('Close project');
+  await capture('completion-many-blockers');
+  await app.press('Back to the project');
   await app.press(/^Photos to include/);
   await capture('completion-no-photos');
 });

@@ -2,14 +2,9 @@ import { COLORS } from '../../../constants/colors';
 import { SIGN_OFF_STATEMENT } from '../../../domain/handover';
 import { chunkItems } from '../../../utils/collections';
 import { html } from '../../documents/services/html';
+import { PERMIT_STATUSES } from '../../permits/services/describePermits';
 
 const PHOTOS_PER_ROW = 3;
-const PERMIT_STATUS_LABELS = {
-  needed: 'Needed',
-  applied: 'Applied for',
-  granted: 'Granted',
-  rejected: 'Rejected',
-};
 
 export const HANDOVER_CSS = `
   table { table-layout: fixed; }
@@ -103,7 +98,7 @@ export function renderHandover({ doneTasks, items, permits, photos, signOff }, f
   const permitRows = permits.map(({ type, reference, status, expiry }) => [
     type,
     reference,
-    PERMIT_STATUS_LABELS[status],
+    PERMIT_STATUSES[status].label,
     expiry && formatDate(expiry),
   ]);
   return html`${[

@@ -1,6 +1,7 @@
 import { createHandoverStartChanges, selectCloseBlockers } from '../../../domain/handover';
 import { selectCanActivateProject } from '../../../domain/plans';
 import { updateRecord } from '../../../domain/records/changes';
+import { selectTable } from '../../../domain/records/selectors';
 import { isProjectActive } from '../../../domain/stages';
 import { getStopTime, selectRunningEntries } from '../../../domain/timers';
 import { UserError } from '../../../utils/UserError';
@@ -19,8 +20,9 @@ function createTimerStopChanges(state, project) {
 
 function commitWithinPlan({ store }, project, { label, fields }) {
   return store.commit((state) => {
-    if (isProjectActive({ ...project, ...fields }) && !selectCanActivateProject(state))
-      throw new ProjectLimitError();
+    const current = selectTable(state, 'projects')[project.id] ?? project;
+    const needsSlot = !isProjectActive(current) && isProjectActive({ ...current, ...fields });
+    if (needsSlot && !selectCanActivateProject(state)) throw new ProjectLimitError();
     return { label, changes: [updateRecord('projects', project, fields)] };
   });
 }

@@ -131,6 +131,13 @@ describe.each([
 });
 
 describe('reopenProject', () => {
+  test('a double tap on the last free slot is not refused', async () => {
+    const job = await createJob({ plan: 'free', fields: { stage: 'closed' } });
+    for (const title of ['One', 'Two']) await job.workspace.receiveProject({ title });
+    await reopenProject(job.workspace, job.project);
+    await expect(reopenProject(job.workspace, job.project)).resolves.toBeDefined();
+  });
+
   test('returns to Completion', async () => {
     const { workspace, project, getProject } = await createJob({ fields: { stage: 'closed' } });
     await reopenProject(workspace, project);
