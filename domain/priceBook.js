@@ -1,5 +1,4 @@
 import { v5 as createNameUuid } from 'uuid';
-import { sortItems } from '../utils/collections';
 import { memoizeByReference } from '../utils/memoizeByReference';
 import { createSearchMatcher, normalizeText } from '../utils/text';
 import { createRecord, createRecordId } from './records/changes';
@@ -52,7 +51,7 @@ export function suggestItems(items, { kind, query }) {
 }
 
 const sortByDescription = memoizeByReference((items) =>
-  sortItems(items, (item) => item.searchText),
+  [...items].sort((left, right) => (left.searchText < right.searchText ? -1 : 1)),
 );
 
 /** The `items` that contain every word of `query`, in alphabetical order. */

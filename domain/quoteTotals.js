@@ -2,9 +2,19 @@ import Big from 'big.js';
 import { getMinorUnitDigits } from './regions';
 
 const ZERO = new Big(0);
+const cachedTotals = new WeakMap();
 
-const multiplyLine = ({ qty, unitPrice }, digitCount) =>
-  new Big(qty).times(unitPrice).round(digitCount, Big.roundHalfUp);
+// An edit changes one line, and decimal multiplication of the other 199 would cost most of a frame.
+function multiplyLine(line, digitCount) {
+  const { qty, unitPrice } = line;
+  const cached = cachedTotals.get(line);
+  if (cached?.qty === qty && cached.unitPrice === unitPrice && cached.digitCount === digitCount) {
+    return cached.total;
+  }
+  const total = new Big(qty).times(unitPrice).round(digitCount, Big.roundHalfUp);
+  cachedTotals.set(line, { qty, unitPrice, digitCount, total });
+  return total;
+}
 
 export function calculateLineTotal(line, currency) {
   return multiplyLine(line, getMinorUnitDigits(currency)).toNumber();

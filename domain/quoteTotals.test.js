@@ -29,3 +29,10 @@ test('the breakdown sums each kind of line', () => {
   const { totalsByKind } = calculateQuoteBreakdown({ lines, taxRatePct: 0, currency: 'GBP' });
   expect(totalsByKind).toEqual({ service: 0.3, material: 8 });
 });
+
+test('a line that was changed in place is multiplied again', () => {
+  const line = { qty: 1, unitPrice: 10 };
+  calculateLineTotal(line, 'GBP');
+  line.qty = 3;
+  expect(calculateLineTotal(line, 'GBP')).toBe(30);
+});

@@ -1,4 +1,4 @@
-import { groupItems, sortItems } from '../utils/collections';
+import { groupItems } from '../utils/collections';
 import { addDaysToDate, getCurrentDate } from '../utils/dates';
 import { memoizeByReference } from '../utils/memoizeByReference';
 import { parseQuoteNumber } from './quoteNumbers';
@@ -51,11 +51,11 @@ export function selectQuotes(state, projectId) {
 }
 
 // Two devices can assign one position; the id gives both the same order.
+const compareLines = (left, right) =>
+  left.position - right.position || (left.id < right.id ? -1 : 1);
+
 const indexLinesByQuoteId = memoizeByReference((table) =>
-  groupItems(
-    sortItems(listLiveRecords(table), (line) => line.id).sort((a, b) => a.position - b.position),
-    (line) => line.quoteId,
-  ),
+  groupItems([...listLiveRecords(table)].sort(compareLines), (line) => line.quoteId),
 );
 
 /** The editable line records of `quote`, in order. */

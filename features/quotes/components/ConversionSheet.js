@@ -43,7 +43,7 @@ export default function ConversionSheet({ quote, onClose }) {
 
   return (
     <Sheet title="Plan the job from this quote?" icon="checkmark" tone="green" onClose={onClose}>
-      <Text color="secondary">Prices stay on the quote, so your crew won’t see them.</Text>
+      <Text color="secondary">Your crew won’t see the prices.</Text>
       {options.map((option) => (
         <SwitchRow
           key={option.kind}

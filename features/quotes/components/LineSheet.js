@@ -41,8 +41,10 @@ function LineTotal({ form, currency }) {
   );
 }
 
-/** Edits `line`, or without one adds a line of `kind` to the draft at `target`. */
-export default function LineSheet({ target, line, kind = line.kind, currency, onClose }) {
+/** Edits `line`, or without one adds a line of `kind` to the draft in `view`. */
+export default function LineSheet({ view, line, kind = line.kind, onClose }) {
+  const { target, usesPriceBook } = view;
+  const { currency } = view.details;
   const workspace = useWorkspace();
   const showToast = useToast();
   const remove = useCommand(deleteLine);
@@ -51,7 +53,7 @@ export default function LineSheet({ target, line, kind = line.kind, currency, on
     schema: SCHEMA,
     defaultValues: {
       ...(line ? pickFields(line, LINE_FIELD_NAMES) : { ...NEW_LINE, kind }),
-      updatesPriceBook: true,
+      updatesPriceBook: usesPriceBook,
     },
     async onSubmit({ updatesPriceBook, ...fields }, changedValues) {
       const changedFields = pickFields(changedValues, LINE_FIELD_NAMES);
@@ -89,7 +91,9 @@ export default function LineSheet({ target, line, kind = line.kind, currency, on
         nextName="qty"
         autoFocus={!line}
       />
-      <ItemSuggestions form={form} currency={currency} onSelect={applySuggestion} />
+      {usesPriceBook && (
+        <ItemSuggestions form={form} currency={currency} onSelect={applySuggestion} />
+      )}
       <Row align="flex-start">
         <FormNumberField
           form={form}
@@ -118,7 +122,9 @@ export default function LineSheet({ target, line, kind = line.kind, currency, on
       </Row>
       <UnitSuggestions form={form} />
       {line && <FormChipField form={form} name="kind" label="Section" options={LINE_KINDS} />}
-      <FormSwitchField form={form} name="updatesPriceBook" label="Remember in price book" />
+      {usesPriceBook && (
+        <FormSwitchField form={form} name="updatesPriceBook" label="Remember in price book" />
+      )}
       <LineTotal form={form} currency={currency} />
     </FormSheet>
   );

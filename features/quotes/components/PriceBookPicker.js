@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
@@ -8,6 +8,7 @@ import TextField from '../../../components/forms/TextField';
 import Icon from '../../../components/Icon';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import DiscardSheet from '../../../components/sheets/DiscardSheet';
 import Text from '../../../components/Text';
 import TextButton from '../../../components/TextButton';
 import { SPACING } from '../../../constants/layout';
@@ -42,8 +43,15 @@ export default function PriceBookPicker({ target, currency }) {
     .filter(({ item }) => item);
   const invalidItem = selections.find(({ qty }) => qty === undefined)?.item;
 
+  const isAdded = useRef(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(selections.length > 0, ({ data }) =>
+    isAdded.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
+  );
+
   async function handleAdd() {
-    if ((await addItems(target, selections)).isSuccess) navigation.goBack();
+    isAdded.current = (await addItems(target, selections)).isSuccess;
+    if (isAdded.current) navigation.goBack();
   }
 
   function renderQuantityField({ id, description }) {
@@ -113,6 +121,12 @@ export default function PriceBookPicker({ target, currency }) {
             onPress={handleAdd}
           />
         </Footer>
+      )}
+      {blockedAction && (
+        <DiscardSheet
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
       )}
     </Screen>
   );

@@ -1,8 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
 import Row from '../../../components/Row';
 import QuoteTotals from './QuoteTotals';
+
+// Below this width, half the row is too narrow for "Generate PDF".
+const MIN_WIDTH_FOR_EQUAL_BUTTONS = 375;
 
 function listButtons({ status, lines, canManage }, actions) {
   const disabled = lines.length === 0;
@@ -24,10 +27,7 @@ function listButtons({ status, lines, canManage }, actions) {
       { ...send, disabled, isBusy: actions.isSending },
     ];
   }
-  if (status === 'accepted') return [preview, revise];
-  if (status === 'declined') {
-    return [{ label: 'Delete project', variant: 'danger', onPress: actions.deleteProject }, revise];
-  }
+  if (status === 'accepted' || status === 'declined') return [preview, revise];
   return [
     { label: 'Declined', icon: 'close', variant: 'secondary', onPress: actions.decline },
     { label: 'Accepted', icon: 'checkmark', variant: 'success', onPress: actions.accept },
@@ -35,6 +35,8 @@ function listButtons({ status, lines, canManage }, actions) {
 }
 
 export default function QuoteFooter({ view, actions, isReordering, onReorderEnd }) {
+  const { width } = useWindowDimensions();
+  const buttonStyle = width < MIN_WIDTH_FOR_EQUAL_BUTTONS ? styles.fitted : styles.equal;
   if (isReordering) {
     return (
       <Footer>
@@ -47,12 +49,14 @@ export default function QuoteFooter({ view, actions, isReordering, onReorderEnd 
       <QuoteTotals totals={view.totals} details={view.details} />
       <Row gap="md" align="stretch" wraps>
         {listButtons(view, actions).map((button) => (
-          <Button key={button.label} {...button} style={styles.button} />
+          <Button key={button.label} {...button} style={buttonStyle} />
         ))}
       </Row>
     </Footer>
   );
 }
 
-// Equal widths where they fit; a long label takes what it needs before it wraps.
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '38%' } });
+const styles = StyleSheet.create({
+  equal: { flexGrow: 1, minWidth: '48%' },
+  fitted: { flexGrow: 1 },
+});

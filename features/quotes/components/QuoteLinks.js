@@ -7,9 +7,13 @@ import { selectUnconvertedLines } from '../../../domain/quoteConversion';
 import { useStableSelector } from '../../../hooks/useRecords';
 import QuoteVersions from './QuoteVersions';
 
-function listDraftLinks({ quote, lines }, actions, onReorder) {
+function listDraftLinks({ quote, lines, usesPriceBook }, actions, onReorder) {
   return [
-    { title: 'Add from price book', icon: 'pricetags-outline', onPress: actions.openPriceBook },
+    usesPriceBook && {
+      title: 'Add from price book',
+      icon: 'pricetags-outline',
+      onPress: actions.openPriceBook,
+    },
     lines.length === 0 && {
       title: 'Copy an earlier quote',
       icon: 'copy-outline',
@@ -35,7 +39,7 @@ function listSentLinks({ quote, status, details, currentDate }, actions, hasUnco
       icon: 'list-outline',
       onPress: () => actions.openSheet({ name: 'convert' }),
     },
-    status !== 'accepted' && {
+    isUnanswered && {
       title: 'View PDF',
       icon: 'document-text-outline',
       onPress: actions.openPreview,

@@ -2,13 +2,14 @@ import Notice from '../../../components/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSyncState } from '../../../hooks/useRecords';
 
-function describeStatus({ quote, quotes, status, details, currentDate }, actions, formatDate) {
+function describeStatus(view, actions, formatDate) {
+  const { quote, quotes, status, details, currentDate, isProjectQuoting } = view;
   const revise = { label: 'Revise', onPress: actions.revise };
   if (quote.id !== quotes[0].id) {
     return {
       message: `This is an earlier version. The latest is ${quotes[0].number}.`,
       action: { label: 'Show the latest', onPress: () => actions.showVersion(null) },
-      isActionReadOnly: true,
+      isNavigation: true,
     };
   }
   if (status === 'draft' && details.validUntil < currentDate) {
@@ -22,10 +23,16 @@ function describeStatus({ quote, quotes, status, details, currentDate }, actions
     const message = `This quote expired on ${formatDate(details.validUntil)} without an answer.`;
     return { kind: 'warning', icon: 'time-outline', message, action: revise };
   }
+  if (status === 'declined' && isProjectQuoting) {
+    return {
+      message: 'Revise the quote to try again, or delete the project if the job is lost.',
+      action: { label: 'Delete project', color: 'danger', onPress: actions.deleteProject },
+    };
+  }
   if (status === 'sent' && details.issueDate === currentDate) {
     return {
       icon: 'paper-plane-outline',
-      message: 'Marked as sent today. When your client answers, record it below.',
+      message: 'Marked as sent today.',
       action: { label: 'I didn’t send it', onPress: actions.returnToDraft },
     };
   }
@@ -42,7 +49,7 @@ function describeConflict({ quote, quotes, hasLateEdits }, actions, syncState) {
       kind: 'error',
       message: 'A change to this quote couldn’t sync. Another device may have sent it first.',
       action: { label: 'Review in Sync status', onPress: actions.openSyncStatus },
-      isActionReadOnly: true,
+      isNavigation: true,
     };
   }
   if (hasLateEdits && quote.id === quotes[0].id) {
@@ -62,8 +69,6 @@ export default function QuoteNotice({ view, actions, style }) {
   const notice =
     describeConflict(view, actions, syncState) ?? describeStatus(view, actions, formatDate);
   if (!notice || actions.isSending) return null;
-  const { action, isActionReadOnly, ...props } = notice;
-  return (
-    <Notice {...props} action={(view.canManage || isActionReadOnly) && action} style={style} />
-  );
+  const { action, isNavigation, ...props } = notice;
+  return <Notice {...props} action={(view.canManage || isNavigation) && action} style={style} />;
 }

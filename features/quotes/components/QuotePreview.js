@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import Button from '../../../components/Button';
-import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { useCommand } from '../../../hooks/useCommand';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import DocumentPreview from '../../documents/components/DocumentPreview';
 import ShareDocumentButton from '../../documents/components/ShareDocumentButton';
+import { useSendQuote } from '../hooks/useSendQuote';
 import { createQuoteDocument } from '../services/createQuoteDocument';
-import { sendQuote } from '../services/sendQuote';
 
 /** The PDF of `quote`. A draft is sent from here, and a sent quote shared again. */
 export default function QuotePreview({ project, quote }) {
   const navigation = useNavigation();
   const { canManage } = useProjectAccess(project);
   const createDocument = useCommand(createQuoteDocument);
-  const [send, isSending] = useBusyCommand(sendQuote);
+  const [send, isSending] = useSendQuote();
   const [document, setDocument] = useState(null);
 
   useEffect(() => {

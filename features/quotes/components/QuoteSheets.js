@@ -7,15 +7,7 @@ import LineSheet from './LineSheet';
 export default function QuoteSheets({ sheet, view, actions, onClose }) {
   const { quote, target, details } = view;
   if (sheet.name === 'line') {
-    return (
-      <LineSheet
-        target={target}
-        line={sheet.line}
-        kind={sheet.kind}
-        currency={details.currency}
-        onClose={onClose}
-      />
-    );
+    return <LineSheet view={view} line={sheet.line} kind={sheet.kind} onClose={onClose} />;
   }
   if (sheet.name === 'copy') {
     return <CopyQuoteSheet target={target} currency={details.currency} onClose={onClose} />;

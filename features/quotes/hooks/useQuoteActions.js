@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { selectUnconvertedLines } from '../../../domain/quoteConversion';
-import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { useCommand } from '../../../hooks/useCommand';
 import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
 import { useWorkspace } from '../../../hooks/useSession';
 import { useDeleteProject } from '../../lifecycle/hooks/useDeleteProject';
 import { reviseQuote } from '../services/draftCommands';
-import { sendQuote } from '../services/sendQuote';
 import {
   acceptQuote,
   clearQuoteAnswer,
   declineQuote,
   returnQuoteToDraft,
 } from '../services/statusCommands';
+import { useSendQuote } from './useSendQuote';
 
 /** The press handlers for the quote in `view`. `openSheet` takes the `sheet` of QuoteSheets. */
 export function useQuoteActions({ project, view: { quote, target }, openSheet, showVersion }) {
   const navigation = useNavigation();
   const { store, services } = useWorkspace();
-  const [send, isSending] = useBusyCommand(sendQuote);
+  const [send, isSending] = useSendQuote();
   const accept = useCommand(acceptQuote);
   const decline = useCommand(declineQuote);
   const clearAnswer = useCommand(clearQuoteAnswer);

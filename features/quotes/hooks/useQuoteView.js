@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { selectProjectStage } from '../../../domain/projectProgress';
 import {
   getDefaultDetails,
   getDisplayStatus,
@@ -18,6 +19,9 @@ import { useStableSelector } from '../../../hooks/useRecords';
 export function useQuoteView({ project, company, quoteId }) {
   const currentDate = useCurrentDate();
   const { canManage } = useProjectAccess(project);
+  const isProjectQuoting = useStableSelector(
+    (state) => selectProjectStage(state, project) === 'quoting',
+  );
   const quotes = useStableSelector((state) => selectQuotes(state, project.id));
   const quote = quotes.find(({ id }) => id === quoteId) ?? quotes[0];
   const draftLines = useStableSelector((state) =>
@@ -44,6 +48,9 @@ export function useQuoteView({ project, company, quoteId }) {
     currentDate,
     canManage,
     isEditable: canManage && status === 'draft',
+    isProjectQuoting,
+    // The book's prices are in the company's currency.
+    usesPriceBook: content.details.currency === company.currency,
     target: { projectId: project.id, quoteId: quote?.id },
   };
 }

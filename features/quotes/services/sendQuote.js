@@ -55,11 +55,16 @@ async function issueQuote(workspace, reference) {
   return sentQuote;
 }
 
-/** Marks a draft Sent and shares its PDF. If the share sheet cannot open, it stays a draft. */
+/**
+ * Marks a draft Sent, shares its PDF and resolves to the document. If the share sheet cannot open,
+ * the quote stays a draft.
+ */
 export async function sendQuote(workspace, reference) {
   const quote = await issueQuote(workspace, reference);
   try {
-    await shareDocument(workspace, await createQuoteDocument(workspace, quote));
+    const document = await createQuoteDocument(workspace, quote);
+    await shareDocument(workspace, document);
+    return document;
   } catch (error) {
     await returnQuoteToDraft(workspace, quote);
     throw error;
