@@ -1,6 +1,7 @@
 import { createFirm } from '../../dev/seed/createFirm';
 import { addQuote } from '../../dev/seed/seedQuotes';
 import { expect, test } from '../support/browser/fixtures';
+import { CABLE, LABOUR } from '../support/quoteFixtures';
 
 async function openQuote(app, title) {
   await app.openProject(title);
@@ -79,7 +80,7 @@ test('expired, declined, revised and closed quotes', async ({ app, sample, captu
   await capture('quote-closed');
 });
 
-test('first use and long text', async ({ app, capture }) => {
+test('first use, long text and a late edit', async ({ app, capture }) => {
   const firm = await createFirm();
   firm.addProject();
   const lines = Array.from({ length: 200 }, (_, index) => ({
@@ -91,6 +92,18 @@ test('first use and long text', async ({ app, capture }) => {
   }));
   const longProject = firm.addProject({ title: 'Warehouse' });
   addQuote(firm, longProject, { number: 'Q-0128KT-12', lines });
+  const editedProject = firm.addProject({ title: 'Garage' });
+  const sentQuote = addQuote(firm, editedProject, {
+    number: 'Q-0129',
+    status: 'sent',
+    lines: [LABOUR],
+  });
+  firm.add('quoteLines', {
+    ...CABLE,
+    projectId: editedProject.id,
+    quoteId: sentQuote.id,
+    position: 2,
+  });
   await firm.save();
 
   await app.signIn(firm.owner);
@@ -105,4 +118,8 @@ test('first use and long text', async ({ app, capture }) => {
   await app.open();
   await openQuote(app, 'Warehouse');
   await capture('quote-long');
+
+  await app.open();
+  await openQuote(app, 'Garage');
+  await capture('quote-late-edit');
 });

@@ -96,7 +96,7 @@ test('editing a line of a sent quote creates a revision', async () => {
 test('an earlier version can be printed', async () => {
   await renderQuote({ isSent: true });
   await pressControl('Revise this quote');
-  await pressControl(/^Q-0001£/);
+  await pressControl('Q-0001');
   await pressControl('View PDF');
   expect(await screen.findByLabelText('Quote Q-0001 Elm Road Lettings')).toBeOnTheScreen();
 });
