@@ -107,7 +107,7 @@ test('adjusting the pin of a project keeps its address', async () => {
   const { firm } = await renderFirm({ project: { address: 'Rear of 14 Elm Road' } });
   await pressControl('Kitchen rewire, Quoting');
   await pressControl('Open project');
-  await pressControl('Project menu');
+  await pressControl('Project options');
   await pressControl('Edit project');
 
   await pressControl('Adjust pin');

@@ -28,6 +28,20 @@ test('map, job list and job card', async ({ app, sample, capture }) => {
   await capture('map-sort');
 });
 
+test('editing a project', async ({ app, sample, capture }) => {
+  await app.signIn(sample.firm.owner);
+  await app.openProject('Kitchen rewire');
+  await app.press('Project options');
+  await app.press('Edit project');
+  await capture('project-form-edit');
+
+  await app.press(/^Client/);
+  await capture('project-client-picker');
+  await app.press('New client');
+  await app.fill('Client name', 'cafe renard');
+  await capture('project-client-duplicate');
+});
+
 test('first project', async ({ app, page, capture }) => {
   const firm = await createFirm();
   await firm.save();
@@ -84,11 +98,12 @@ test('many jobs without location', async ({ app, page, capture }) => {
 
   await app.press('Show my location');
   await capture('map-location-denied');
-  await app.press('Close');
+  await app.press('Open Settings');
 
-  await page.getByTestId('map').click({ position: { x: 20, y: 200 }, delay: 700 });
-  await app.press(/^Client/);
-  await capture('project-client-picker');
+  await app.setDevSettings({ isOffline: true });
+  await page.getByTestId('map').click({ position: { x: 20, y: 260 }, delay: 700 });
+  await expect(app.getText(/save with just the pin/)).toBeVisible();
+  await capture('project-form-offline-pin');
 });
 
 test('collaborator without jobs', async ({ app, capture }) => {

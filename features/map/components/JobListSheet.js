@@ -2,7 +2,13 @@ import { useMemo } from 'react';
 import MapSheet from './MapSheet';
 
 /** Rests at `collapsedHeight`, or fills the screen. With no `collapsedHeight` it always fills it. */
-export default function JobListSheet({ collapsedHeight, isExpanded, onExpandedChange, ...props }) {
+export default function JobListSheet({
+  collapsedHeight,
+  isExpanded,
+  onExpand,
+  onCollapse,
+  ...props
+}) {
   const snapPoints = useMemo(
     () => (collapsedHeight ? [collapsedHeight, '100%'] : ['100%']),
     [collapsedHeight],
@@ -13,7 +19,7 @@ export default function JobListSheet({ collapsedHeight, isExpanded, onExpandedCh
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
-      onChange={(index) => onExpandedChange(index === 1)}
+      onChange={(index) => (index === 1 ? onExpand() : onCollapse())}
       {...props}
     />
   );

@@ -76,7 +76,8 @@ export default function JobMap() {
           topInset={layout.sheetTopInset}
           collapsedHeight={hasMap ? layout.listHeight : null}
           isExpanded={state.isListExpanded}
-          onExpandedChange={state.setIsListExpanded}
+          onExpand={state.expandList}
+          onCollapse={state.collapseList}
         >
           <JobList
             search={search}

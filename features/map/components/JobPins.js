@@ -19,10 +19,9 @@ export default function JobPins({ jobs, selectedJob, camera, onSelect, ...props 
   }, [jobs, selectedJob, visibleRegion, width, height]);
 
   function handleMarkerPress(marker) {
-    const clusterJobs = marker.listJobs?.();
-    if (!clusterJobs) onSelect(marker);
-    else if (areJobsAtOneSite(clusterJobs)) setSiteJobs(clusterJobs);
-    else camera.zoomTo(clusterJobs);
+    if (!marker.jobs) onSelect(marker);
+    else if (areJobsAtOneSite(marker.jobs)) setSiteJobs(marker.jobs);
+    else camera.zoomTo(marker.jobs);
   }
 
   return (

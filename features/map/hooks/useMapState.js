@@ -52,7 +52,7 @@ export function useMapState({ hasMap }) {
     search,
     selectedJob,
     isListExpanded,
-    setIsListExpanded,
+    expandList: () => setIsListExpanded(true),
     collapseList,
     clearSelection,
     // A search covers every stage, whichever chip was chosen before it.

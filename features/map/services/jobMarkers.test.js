@@ -54,7 +54,7 @@ test('every visible job belongs to exactly one marker', () => {
         createJob(`${index}`, { lat: REGION.lat + latOffset, lng: REGION.lng + lngOffset }),
       );
       const markedIds = createMarkers(jobs, REGION, SIZE)
-        .flatMap((marker) => marker.listJobs?.() ?? [marker])
+        .flatMap((marker) => marker.jobs ?? [marker])
         .map(({ id }) => id);
       expect(markedIds.sort()).toEqual(jobs.map(({ id }) => id).sort());
     }),

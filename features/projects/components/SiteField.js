@@ -19,7 +19,7 @@ function getHint({ hasPin, address, isTyping, isLookingUp }) {
   if (!hasPin) return undefined;
   if (isTyping) return 'The pin moves only if you choose a suggestion.';
   if (isLookingUp) return 'Looking up the address…';
-  return address === '' ? 'No address found for the pin. Type one, or save without.' : undefined;
+  return address === '' ? 'Type the address, or save with just the pin.' : undefined;
 }
 
 /** The form's `address` and `coordinate`. A dropped pin arrives as the route's `coordinate`. */

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
@@ -11,14 +11,17 @@ import { useServices } from '../../../hooks/useServices';
 // Moves the pin's tip down, so that its head is centered.
 const MAP_TOP_INSET = 48;
 
-function PinMap({ coordinate: { lat, lng } }) {
+function PinMap({ coordinate: { lat, lng }, onPress }) {
   const { MapView } = useServices().device;
   const region = useMemo(() => createRegion({ lat, lng }, LNG_SPANS.street), [lat, lng]);
   const markers = [{ id: 'site', lat, lng, icon: 'site', label: 'Job site' }];
   return (
-    <View aria-hidden style={styles.map}>
-      <MapView targetRegion={region} markers={markers} topInset={MAP_TOP_INSET} />
-    </View>
+    // Screen readers use the row below, which does the same.
+    <Pressable aria-hidden tabIndex={-1} onPress={onPress}>
+      <View style={styles.map}>
+        <MapView targetRegion={region} markers={markers} topInset={MAP_TOP_INSET} />
+      </View>
+    </Pressable>
   );
 }
 
@@ -27,7 +30,7 @@ export default function SitePreview({ coordinate, onAdjust }) {
   const hasMap = useServices().device.MapView !== null;
   return (
     <Card>
-      {hasMap && <PinMap coordinate={coordinate} />}
+      {hasMap && <PinMap coordinate={coordinate} onPress={onAdjust} />}
       <ListRow
         aria-label="Adjust pin"
         title="Adjust pin"
