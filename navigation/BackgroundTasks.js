@@ -1,4 +1,5 @@
 import PhotoRecovery from '../features/photos/components/PhotoRecovery';
+import PlanReconciler from '../features/plans/components/PlanReconciler';
 import QuoteReconciler from '../features/quotes/components/QuoteReconciler';
 import SyncAlerts from '../features/syncStatus/components/SyncAlerts';
 import TimerWatcher from '../features/time/components/TimerWatcher';
@@ -13,6 +14,7 @@ export default function BackgroundTasks() {
       <PhotoRecovery />
       <TimerWatcher />
       {isOwner && <QuoteReconciler />}
+      {isOwner && <PlanReconciler />}
     </>
   );
 }

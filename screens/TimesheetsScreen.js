@@ -23,7 +23,7 @@ export default function TimesheetsScreen({ route }) {
   return (
     <Screen header={header}>
       {isLoaded ? (
-        <TimesheetWeek weekStart={weekStart} memberId={memberId} />
+        <TimesheetWeek weekStart={weekStart} memberId={memberId} onWeekChange={setWeekStart} />
       ) : (
         <ScrollContent>
           <SkeletonRows />

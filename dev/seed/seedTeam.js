@@ -84,6 +84,14 @@ export function seedTeam({ firm, crew, projects }) {
     phone: '07700 900981',
   });
 
+  // The current week has hours even on its first day.
+  const recentPeriod = { start: Date.now() - 3 * HOUR_MS, end: Date.now() - HOUR_MS / 2 };
+  firm.add(
+    'timeEntries',
+    { projectId: projects.shopLighting.id, note: 'Snagging', ...recentPeriod },
+    { author: crew[1] },
+  );
+
   const people = { owner: firm.owner, jamie: crew[0], dana: crew[1] };
   for (const { project, person, day, from, to, note } of TIME_ENTRIES) {
     const midnight = parseDateString(getRelativeDate(day)).getTime();

@@ -27,17 +27,17 @@ function closeOwnedCompany(firestore, uid) {
   });
 }
 
+async function eraseCompany({ firestore, mediaStore }, companyId) {
+  await firestore.recursiveDelete(firestore.doc(`companies/${companyId}`));
+  await mediaStore.removePrefix(`companies/${companyId}/`);
+}
+
 /** Deletes the company that `uid` owns, if any, with its media. */
 async function deleteOwnedCompany({ firestore, mediaStore }, uid) {
   const earlierCompanyId = (await firestore.doc(`users/${uid}`).get()).get('closedCompanyId');
   if (earlierCompanyId) await eraseCompany({ firestore, mediaStore }, earlierCompanyId);
   const companyId = await closeOwnedCompany(firestore, uid);
   if (companyId) await eraseCompany({ firestore, mediaStore }, companyId);
-}
-
-async function eraseCompany({ firestore, mediaStore }, companyId) {
-  await firestore.recursiveDelete(firestore.doc(`companies/${companyId}`));
-  await mediaStore.removePrefix(`companies/${companyId}/`);
 }
 
 module.exports = { deleteOwnedCompany };

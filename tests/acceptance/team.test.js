@@ -97,7 +97,7 @@ test('a removed collaborator is told, and shown the work that could not be sent'
   settings.setState({ isOffline: false });
 
   expect(await screen.findByText('You’re off the team')).toBeOnTheScreen();
-  await pressControl('Review unsent work');
+  await pressControl('Review');
   expect(await screen.findByText('Change your name')).toBeOnTheScreen();
 });
 

@@ -80,13 +80,24 @@ test('joining and leaving as a collaborator', async ({ app, capture }) => {
   await expect(app.getControl('Accept invitation')).toBeVisible();
 });
 
-test('after being removed', async ({ app, capture }) => {
-  const firm = await createFirm();
-  const account = await createAccount();
-  const serverFields = { companyId: null, departureReason: 'removed' };
-  firm.add('users', { id: account.uid, name: account.name }, { author: account, serverFields });
-  await firm.save();
-  await app.signIn(account);
-  await expect(app.getText('You’re off the team')).toBeVisible();
-  await capture('invitation-removed');
-});
+const DEPARTURES = [
+  { departureReason: 'removed', title: 'You’re off the team', name: 'invitation-removed' },
+  {
+    departureReason: 'deletingAccount',
+    title: 'Almost deleted',
+    name: 'settings-delete-unfinished',
+  },
+];
+
+for (const { departureReason, title, name } of DEPARTURES) {
+  test(`a user without a company: ${departureReason}`, async ({ app, capture }) => {
+    const firm = await createFirm();
+    const account = await createAccount();
+    const serverFields = { companyId: null, departureReason };
+    firm.add('users', { id: account.uid, name: account.name }, { author: account, serverFields });
+    await firm.save();
+    await app.signIn(account);
+    await expect(app.getText(title)).toBeVisible();
+    await capture(name);
+  });
+}

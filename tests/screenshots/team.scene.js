@@ -13,7 +13,7 @@ test('team tab and its people', async ({ app, sample, capture }) => {
   await app.fill('Their email', 'nobody@bounce.example');
   await capture('team-invite');
   await app.press('Send invite');
-  await app.press('Review');
+  await app.press('View');
   await capture('team-invite-undelivered');
   await app.press('Back');
 

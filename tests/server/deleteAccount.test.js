@@ -127,6 +127,22 @@ describe('a collaborator', () => {
   });
 });
 
+test('the user’s forum posts are deleted', async () => {
+  const { firm, server, collaborator, deleteAccount } = await setUp();
+  const reply = {
+    threadId: firm.companyId,
+    authorName: collaborator.name,
+    body: 'Agreed',
+    postedAt: 1,
+  };
+  const { id } = firm.add('forumPosts', reply, { author: collaborator });
+  await firm.save();
+
+  await deleteAccount(collaborator);
+
+  expect(await server.read(`forumPosts/${id}`)).toBeUndefined();
+});
+
 test('a user who never joined a company can delete their account', async () => {
   const account = await createAccount();
 

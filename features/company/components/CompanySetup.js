@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { z } from 'zod';
 import FormTextField from '../../../components/forms/FormTextField';
 import SubmitButton from '../../../components/forms/SubmitButton';
-import Notice from '../../../components/Notice';
+import OfflineNotice from '../../../components/OfflineNotice';
 import { createFormSchema } from '../../../domain/createFormSchema';
 import { personName } from '../../../domain/fields';
 import { getRegionDefaults } from '../../../domain/regions';
 import { useUser } from '../../../hooks/useRecords';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useSession';
-import { useIsOffline } from '../../../hooks/useSyncStatus';
 import AccountScreen from '../../accounts/components/AccountScreen';
+import DeleteAccountButton from '../../settings/components/DeleteAccountButton';
 import SignOutButton from '../../syncStatus/components/SignOutButton';
 import UnsyncedNotice from '../../syncStatus/components/UnsyncedNotice';
 import { createCompany } from '../services/companyCommands';
@@ -26,7 +26,6 @@ export default function CompanySetup() {
   const workspace = useWorkspace();
   const { backend, device } = workspace.services;
   const user = useUser();
-  const isOffline = useIsOffline();
   const [ownerName] = useState(() => user?.name ?? backend.auth.getDisplayName());
   const form = useSchemaForm({
     schema: SCHEMA,
@@ -55,15 +54,10 @@ export default function CompanySetup() {
       )}
       <CompanyFields form={form} />
       <LogoField form={form} />
-      {isOffline && (
-        <Notice
-          kind="warning"
-          icon="cloud-offline-outline"
-          message="This step needs a connection."
-        />
-      )}
+      <OfflineNotice message="This step needs a connection." />
       <SubmitButton form={form} label="Create company" variant="primary" />
       <SignOutButton />
+      <DeleteAccountButton />
     </AccountScreen>
   );
 }

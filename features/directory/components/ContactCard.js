@@ -11,18 +11,24 @@ import ContactAvatar from './ContactAvatar';
 export default function ContactCard({ contact }) {
   const { startCall, startText, startEmail } = useContactActions();
   const { name, phone, email } = contact;
+  const isNamedByEmail = name === email;
   return (
     <Card isPadded>
       <Row gap="md">
         <ContactAvatar contact={contact} size={56} />
         <View style={styles.details}>
-          <Text variant="heading" role="heading" selectable>
+          <Text
+            variant={isNamedByEmail ? 'action' : 'heading'}
+            color="title"
+            role="heading"
+            selectable
+          >
             {name}
           </Text>
           <Text variant="caption" selectable>
             {phone || 'No phone number'}
           </Text>
-          {email !== name && (
+          {!isNamedByEmail && (
             <Text variant="caption" selectable>
               {email || 'No email'}
             </Text>

@@ -14,7 +14,8 @@ function selectCaption(state, contact) {
   return projects.length === 1 ? title : `${title} and ${projects.length - 1} more`;
 }
 
-export default function ContactRow({ contact }) {
+/** Opens the contact. `props` override those of the ListRow. */
+export default function ContactRow({ contact, ...props }) {
   const navigation = useNavigation();
   const caption = useStableSelector((state) => selectCaption(state, contact));
   return (
@@ -25,6 +26,7 @@ export default function ContactRow({ contact }) {
       trailing={<SyncBadge collection="participants" id={contact.participant?.id} />}
       hasChevron
       onPress={() => navigation.navigate('Contact', { contactId: contact.id })}
+      {...props}
     />
   );
 }

@@ -1,7 +1,6 @@
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import { useToast } from '../../../hooks/useToast';
-import DeleteAccountButton from '../../settings/components/DeleteAccountButton';
 import GateScreen from './GateScreen';
 
 const EXPLANATIONS = {
@@ -42,7 +41,6 @@ export default function DepartureStep({ reason, invitations, onSkip }) {
         onPress={checkForInvitation}
       />
       <Button label="Set up my own company" variant="secondary" onPress={onSkip} />
-      <DeleteAccountButton />
     </GateScreen>
   );
 }

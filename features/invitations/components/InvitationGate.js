@@ -4,7 +4,7 @@ import Notice from '../../../components/Notice';
 import TextButton from '../../../components/TextButton';
 import { useUser } from '../../../hooks/useRecords';
 import AccountLoading from '../../accounts/components/AccountLoading';
-import DeleteAccountButton from '../../settings/components/DeleteAccountButton';
+import DeleteAccountSheet from '../../settings/components/DeleteAccountSheet';
 import { useInvitations } from '../hooks/useInvitations';
 import DepartureStep from './DepartureStep';
 import GateScreen from './GateScreen';
@@ -12,12 +12,15 @@ import InvitationStep from './InvitationStep';
 import VerifyEmailStep from './VerifyEmailStep';
 
 function UnfinishedDeletionStep() {
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <GateScreen
       title="Almost deleted"
+      offersDeletion={false}
       subtitle="Deleting your account stopped partway. Run it again to remove the rest."
     >
-      <DeleteAccountButton />
+      <Button label="Finish deleting" variant="danger" onPress={() => setIsConfirming(true)} />
+      {isConfirming && <DeleteAccountSheet onClose={() => setIsConfirming(false)} />}
     </GateScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
@@ -5,7 +6,6 @@ import TextButton from '../../../components/TextButton';
 import { useRequest } from '../../../hooks/useRequest';
 import { useSessionState } from '../../../hooks/useSession';
 import { requireVerifiedEmail, sendVerificationMail } from '../services/invitationCommands';
-import { useState } from 'react';
 import GateScreen from './GateScreen';
 
 export default function VerifyEmailStep({ onVerified, onSkip }) {

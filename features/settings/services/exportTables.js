@@ -12,7 +12,7 @@ import { countMinutes } from '../../../domain/timeEntries';
 
 // Bookkeeping that other files already reflect.
 const OMITTED_COLLECTIONS = ['memberProfiles', 'quoteNumbers', 'reports'];
-const OMITTED_FIELDS = ['deleted', 'deletedAt'];
+const OMITTED_FIELDS = ['deleted', 'deletedAt', 'searchText'];
 const TIME_FIELD_PATTERN = /At$|^start$|^end$/;
 
 /** Columns that are not stored fields, or whose stored value is not what the app shows. */

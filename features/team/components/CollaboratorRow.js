@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Badge from '../../../components/Badge';
-import ListRow from '../../../components/ListRow';
 import { isProjectActive } from '../../../domain/stages';
 import { useStableSelector } from '../../../hooks/useRecords';
 import { formatCount } from '../../../utils/text';
-import ContactAvatar from '../../directory/components/ContactAvatar';
+import ContactRow from '../../directory/components/ContactRow';
 import { selectContactProjects } from '../../directory/services/contactSelectors';
 import { describeInviteAge } from '../services/describeInviteAge';
 
@@ -24,15 +22,13 @@ function selectCaption(state, contact) {
 }
 
 export default function CollaboratorRow({ contact }) {
-  const navigation = useNavigation();
   const caption = useStableSelector((state) => selectCaption(state, contact));
   return (
-    <ListRow
-      title={contact.name}
+    <ContactRow
+      contact={contact}
       subtitle={caption}
-      leading={<ContactAvatar contact={contact} />}
       trailing={<Badge {...getBadge(contact.member)} />}
-      onPress={() => navigation.navigate('Contact', { contactId: contact.id })}
+      hasChevron={false}
     />
   );
 }

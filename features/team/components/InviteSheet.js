@@ -29,7 +29,7 @@ function InviteFormSheet({ initialEmail, onClose }) {
       showToast({
         message: isDelivered ? 'Invite sent' : 'The invite email couldn’t be delivered.',
         isError: !isDelivered,
-        action: { label: isDelivered ? 'Assign projects' : 'Review', onPress: openInvite },
+        action: { label: 'View', onPress: openInvite },
       });
     },
   });

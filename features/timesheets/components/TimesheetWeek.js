@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Footer from '../../../components/Footer';
 import Notice from '../../../components/Notice';
 import ScrollContent from '../../../components/ScrollContent';
-import { useCommand } from '../../../hooks/useCommand';
+import { useBusyCommand } from '../../../hooks/useBusyCommand';
+import { addDaysToDate } from '../../../utils/dates';
 import { useTimesheets } from '../hooks/useTimesheets';
 import { shareTimesheets } from '../services/timesheetCommands';
-import { sumMinutes } from '../services/timesheetSelectors';
+import { sumMinutes, WEEK_DAY_COUNT } from '../services/timesheetSelectors';
 import TimesheetDays from './TimesheetDays';
 import TimesheetPeople from './TimesheetPeople';
 import WeekChart from './WeekChart';
 
 /** One week for everyone, or with `memberId` for one person. */
-export default function TimesheetWeek({ weekStart, memberId }) {
+export default function TimesheetWeek({ weekStart, memberId, onWeekChange }) {
   const navigation = useNavigation();
-  const share = useMutation({ mutationFn: useCommand(shareTimesheets) });
+  const [share, isSharing] = useBusyCommand(shareTimesheets);
   const timesheets = useTimesheets(weekStart).filter(
     (timesheet) => !memberId || timesheet.memberId === memberId,
   );
@@ -41,6 +41,11 @@ export default function TimesheetWeek({ weekStart, memberId }) {
             icon="time-outline"
             title="No hours in this week"
             message="Time from a project’s timer, or added to its time log, shows up here."
+            action={{
+              label: 'See the week before',
+              variant: 'secondary',
+              onPress: () => onWeekChange(addDaysToDate(weekStart, -WEEK_DAY_COUNT)),
+            }}
           />
         )}
       </ScrollContent>
@@ -49,8 +54,8 @@ export default function TimesheetWeek({ weekStart, memberId }) {
           <Button
             label="Share as CSV"
             icon="share-outline"
-            isBusy={share.isPending}
-            onPress={() => share.mutate({ timesheets, weekStart })}
+            isBusy={isSharing}
+            onPress={() => share({ timesheets, weekStart })}
           />
         </Footer>
       )}

@@ -24,7 +24,7 @@ export default function WeekSwitcher({ weekStart, onChange }) {
       />
       <View aria-live="polite" style={styles.titles}>
         <Text variant="section" align="center">
-          {`${formatDate(weekStart)} – ${formatDate(weekEnd)}`}
+          {`${formatDate(weekStart, 'short')} – ${formatDate(weekEnd)}`}
         </Text>
         <Text variant="caption" align="center">
           {WEEK_NAMES[weeksAgo] ?? `${weeksAgo} weeks ago`}

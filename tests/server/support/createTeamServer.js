@@ -7,6 +7,8 @@ import { createAdminClient, runCallable } from '../../support/firebaseAdmin';
 
 /** The team, billing and account functions in this process. `overrides` replace dependencies. */
 export function createTeamServer(overrides) {
+  // Tests provoke the failures that the functions log.
+  for (const level of ['warn', 'error']) jest.spyOn(console, level).mockImplementation(jest.fn());
   const dependencies = {
     ...createAdminClient(),
     mailer: createInboxMailer(),
