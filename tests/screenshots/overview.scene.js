@@ -52,6 +52,10 @@ test('a project in progress', async ({ app, sample, capture }) => {
   await capture('overview-photo-viewer');
   await app.press('Caption');
   await capture('overview-photo-caption');
+  await app.press('Close');
+  await app.press('Delete');
+  await expect(app.getText('3 of 11')).toBeVisible();
+  await capture('overview-photo-deleted');
 });
 
 test('a new project and its forms', async ({ app, sample, capture }) => {
@@ -106,6 +110,9 @@ test('a timer, offline and refused uploads', async ({ app, page, sample, capture
 
   await app.press(/^Time log/);
   await capture('overview-time-log-running');
+  await app.press(/^Robin Ashby Since/);
+  await capture('overview-time-edit-running');
+  await app.press('Close');
   await app.press('Back');
   await app.press(/^Files/);
   await chooseFiles(page, () => app.press('Add files'), {
@@ -117,6 +124,11 @@ test('a timer, offline and refused uploads', async ({ app, page, sample, capture
   await app.setDevSettings({ isOffline: false });
   await expect(app.getControl('Retry')).toBeVisible();
   await capture('overview-files-failed');
+  await app.press('Options for Circuit schedule.csv');
+  await capture('overview-file-options');
+  await app.press('Rename');
+  await capture('overview-file-rename');
+  await app.press('Close');
   await app.press('Back');
   await app.press(/^Photo: .*upload failed/);
   await capture('overview-photo-failed');

@@ -20,6 +20,7 @@ function ChecklistItemRow({ item, canTick, onEdit }) {
   return (
     <ListRow
       title={item.text}
+      titleLineCount={0}
       subtitle={isDone && joinCaption(memberName, formatDateTime(update.changedAt))}
       leadingControl={
         <CheckButton

@@ -13,6 +13,7 @@ function MaterialRow({ material, onEdit }) {
   return (
     <ListRow
       title={material.name}
+      titleLineCount={0}
       titleColor={material.purchased ? 'muted' : 'title'}
       subtitle={formatQuantity(material, useFormatters())}
       leadingControl={

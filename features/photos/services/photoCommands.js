@@ -53,7 +53,8 @@ export async function addPhotos(workspace, project, { uris, captureTimes = {} })
     }
   }
   if (unreadableCount === 0) return;
-  const outcome = unreadableCount < uris.length ? 'The rest were added.' : 'Try again.';
+  const outcome =
+    unreadableCount < uris.length ? 'The rest were added.' : 'Check the phone’s free storage.';
   throw new UserError(`${formatCount(unreadableCount, 'photo')} couldn’t be read. ${outcome}`);
 }
 

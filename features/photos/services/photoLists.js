@@ -1,6 +1,6 @@
 import { selectRecords } from '../../../domain/records/selectors';
-import { chunkItems } from '../../../utils/collections';
-import { parseDateString, toDateString } from '../../../utils/dates';
+import { chunkItems, groupItems } from '../../../utils/collections';
+import { toDateString } from '../../../utils/dates';
 import { memoizeByReference } from '../../../utils/memoizeByReference';
 
 export const GRID_COLUMN_COUNT = 3;
@@ -31,22 +31,10 @@ export function selectRecentPhotos(state, projectId) {
   return listLastAdded(selectRecords(state, 'photos', projectId));
 }
 
-/** Groups newest-first `photos` by day, converting one time a day and not one a photo. */
-function groupPhotosByDay(photos) {
-  const days = [];
-  for (const photo of photos) {
-    if (days.length === 0 || photo.takenAt < days.at(-1).startTime) {
-      const date = toDateString(photo.takenAt);
-      days.push({ date, startTime: parseDateString(date).getTime(), photos: [] });
-    }
-    days.at(-1).photos.push(photo);
-  }
-  return days;
-}
-
 /** The grid as a flat list: each day's heading (`{ date, photoCount }`), then its rows (`{ photos }`). */
 export function listGridItems(photos) {
-  return groupPhotosByDay(photos).flatMap(({ date, photos: dayPhotos }) => [
+  const photosByDate = groupItems(photos, (photo) => toDateString(photo.takenAt));
+  return [...photosByDate].flatMap(([date, dayPhotos]) => [
     { id: date, date, photoCount: dayPhotos.length },
     ...chunkItems(dayPhotos, GRID_COLUMN_COUNT).map((row, index) => ({
       id: `${date}:${index}`,

@@ -19,6 +19,7 @@ function TimeEntryRow({ entry, durationMinutes, onEdit }) {
     <ListRow
       title={memberName}
       subtitle={joinCaption(period, entry.note)}
+      subtitleLineCount={0}
       leading={<Avatar name={memberName} size={32} />}
       trailing={
         <View style={styles.trailing}>
