@@ -54,7 +54,7 @@ export default function PhotoViewer({ project, initialPhotoId }) {
   );
 
   return (
-    <Screen background="navy" showsSyncBanner={false}>
+    <Screen background="black" showsSyncBanner={false}>
       <StatusBar style="light" />
       <Row gap="xs" style={styles.header}>
         <IconButton icon="close" label="Close photo" color="onNavy" onPress={navigation.goBack} />
