@@ -16,7 +16,7 @@ export default function FloorplanImageNotice({ floorplan }) {
     return (
       <Notice
         kind="error"
-        message="This floorplan didn’t upload, so only this phone has it."
+        message="This didn’t upload, so only this phone has it."
         action={{ label: 'Retry', onPress: () => retry(storageKey) }}
         style={styles.notice}
       />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Notice from '../../../components/Notice';
 import { SPACING } from '../../../constants/layout';
-import { useCommand } from '../../../hooks/useCommand';
+import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useRecords } from '../../../hooks/useRecords';
 import { sortItems } from '../../../utils/collections';
@@ -25,17 +25,14 @@ export default function FloorplanList({ project, Layout }) {
   const { canManage } = useProjectAccess(project);
   const records = useRecords('floorplans', project.id);
   const floorplans = useMemo(() => sortItems(records, ({ createdAt }) => createdAt), [records]);
-  const add = useCommand(addFloorplan);
-  const [isAdding, setIsAdding] = useState(false);
+  const [add, isAdding] = useBusyCommand(addFloorplan);
   const openFloorplan = (floorplanId) =>
     navigation.navigate('Floorplan', { projectId: project.id, floorplanId });
 
   const picker = useImagePicker({
     title: 'Add a floorplan',
     onPick: async ({ uris }) => {
-      setIsAdding(true);
       const { isSuccess, value: floorplanId } = await add(project.id, uris[0]);
-      setIsAdding(false);
       if (isSuccess) openFloorplan(floorplanId);
     },
   });

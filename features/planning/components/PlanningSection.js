@@ -27,7 +27,7 @@ export default function PlanningSection({
       <Card>
         {items.length === 0 && (
           <ListRow
-            title={`No ${itemName}s yet`}
+            title={onAdd ? `No ${itemName}s yet` : `No ${itemName}s`}
             subtitle={onAdd && purpose}
             leading={<IconTile icon={icon} />}
             onPress={onAdd}
