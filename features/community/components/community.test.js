@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectRecords } from '../../../domain/records/selectors';
 import { memberRoutes } from '../../../navigation/routes/communityRoutes';
 import CommunityScreen from '../../../screens/CommunityScreen';
@@ -146,6 +146,19 @@ describe('own posts', () => {
     expect(await screen.findByText('First draft')).toBeOnTheScreen();
   });
 
+  test('a reply is edited from its thread', async () => {
+    await createPost(workspace, { threadId: THREAD.id, body: 'Two weeks.' });
+    await renderCommunity();
+    await pressControl(/^Mist coat/);
+
+    await pressControl('Options for post by Robin Ashby');
+    await pressControl('Edit');
+    await fillField('Your reply', 'Three weeks.');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Three weeks.')).toBeOnTheScreen();
+  });
+
   test('Undo brings back a deleted post with its text', async () => {
     await createPost(workspace, { body: 'Which disc?' });
     await renderCommunity();
@@ -194,6 +207,18 @@ describe('other users’ posts', () => {
 
     expect(screen.getByText('This post was deleted')).toBeOnTheScreen();
     expect(await screen.findByText('Three weeks.')).toBeOnTheScreen();
+  });
+
+  test('reaching the end of a long thread listens to more replies', async () => {
+    await renderCommunity();
+    await pressControl(/^Mist coat/);
+    const [{ replyLimit }, receiveReplies] = community.listenToReplies.mock.lastCall;
+
+    await act(async () => receiveReplies(toPage([buildPost({ threadId: THREAD.id })], 'cursor')));
+
+    await waitFor(() =>
+      expect(community.listenToReplies.mock.lastCall[0].replyLimit).toBe(replyLimit * 2),
+    );
   });
 
   test('Retry subscribes again after a thread’s listener fails', async () => {
