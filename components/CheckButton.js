@@ -1,9 +1,7 @@
 import { COLORS, TONES } from '../constants/colors';
 import { useServices } from '../hooks/useServices';
 import Icon from './Icon';
-import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET } from '../constants/layout';
-import Touchable from './Touchable';
+import IconButton from './IconButton';
 
 const APPEARANCES = {
   todo: { icon: 'ellipse-outline', color: COLORS.icon, checked: false },
@@ -22,24 +20,15 @@ export default function CheckButton({ status, label, disabled, onPress }) {
   }
 
   return (
-    <Touchable
+    <IconButton
       role="checkbox"
-      aria-label={label}
+      label={label}
       aria-checked={checked}
       disabled={disabled}
-      style={styles.button}
+
       onPress={handlePress}
     >
       <Icon name={icon} size={27} style={{ color }} />
-    </Touchable>
+    </IconButton>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

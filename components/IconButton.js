@@ -3,14 +3,15 @@ import { TOUCH_TARGET } from '../constants/layout';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({ icon, label, color, size = 22, style, ...props }) {
+/** A square touch target around `icon`, or around `children` when there is no icon. */
+export default function IconButton({ icon, label, color, size = 22, style, children, ...props }) {
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, props.disabled && styles.disabled, style]}
+      style={[styles.button, icon && props.disabled && styles.disabled, style]}
       {...props}
     >
-      <Icon name={icon} size={size} color={color} />
+      {icon ? <Icon name={icon} size={size} color={color} /> : children}
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../../constants/colors';
 import { MOTION_DURATION_MS, PAGE_MARGIN, RADII, SPACING } from '../../constants/layout';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useToast } from '../../hooks/useToast';
 import IconButton from '../IconButton';
 import IconTile from '../IconTile';
 import Row from '../Row';
@@ -31,6 +32,7 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const showToast = useToast();
   const sheet = useRef(null);
   const latestOnClose = useRef(null);
 
@@ -45,8 +47,10 @@ export default function Sheet({
 
   useEffect(() => {
     Keyboard.dismiss();
+    // A toast from an earlier action would cover the sheet's buttons.
+    showToast(null);
     sheet.current.present();
-  }, []);
+  }, [showToast]);
   useAndroidBack(requestClose);
 
   const renderBackdrop = useCallback(
