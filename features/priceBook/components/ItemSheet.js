@@ -1,9 +1,6 @@
-import { StyleSheet } from 'react-native';
 import FormChipField from '../../../components/forms/FormChipField';
-import FormNumberField from '../../../components/forms/FormNumberField';
 import FormSheet from '../../../components/forms/FormSheet';
 import FormTextField from '../../../components/forms/FormTextField';
-import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import { createFormSchema } from '../../../domain/createFormSchema';
 import { LINE_KINDS } from '../../../domain/quotes';
@@ -12,7 +9,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useSession';
 import { pickFields } from '../../../utils/collections';
 import { addPriceBookItem, updatePriceBookItem } from '../services/priceBookCommands';
-import UnitSuggestions from './UnitSuggestions';
+import UnitPriceFields from './UnitPriceFields';
 
 const NEW_ITEM = { kind: 'service', description: '', unit: '', unitPrice: null };
 const FIELD_NAMES = Object.keys(NEW_ITEM);
@@ -42,29 +39,8 @@ export default function ItemSheet({ item, currency, onClose }) {
     >
       <FormChipField form={form} name="kind" label="Type" options={LINE_KINDS} />
       <FormTextField form={form} name="description" label="Description" nextName="unitPrice" />
-      <Row gap="md" align="flex-start">
-        <FormTextField
-          form={form}
-          name="unit"
-          label="Unit"
-          autoCapitalize="none"
-          autoCorrect={false}
-          nextName="unitPrice"
-          style={styles.half}
-        />
-        <FormNumberField
-          form={form}
-          name="unitPrice"
-          label="Unit price"
-          suffix={currency}
-          style={styles.half}
-          onSubmitEditing={form.submit}
-        />
-      </Row>
-      <UnitSuggestions form={form} />
+      <UnitPriceFields form={form} currency={currency} />
       {item && <Text variant="caption">Quotes you’ve already written keep their prices.</Text>}
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

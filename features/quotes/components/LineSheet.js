@@ -1,8 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import FormChipField from '../../../components/forms/FormChipField';
-import FormNumberField from '../../../components/forms/FormNumberField';
 import FormSheet from '../../../components/forms/FormSheet';
 import FormSwitchField from '../../../components/forms/FormSwitchField';
 import FormTextField from '../../../components/forms/FormTextField';
@@ -18,7 +16,7 @@ import { useWorkspace } from '../../../hooks/useSession';
 import { useToast } from '../../../hooks/useToast';
 import { pickFields } from '../../../utils/collections';
 import ItemSuggestions from '../../priceBook/components/ItemSuggestions';
-import UnitSuggestions from '../../priceBook/components/UnitSuggestions';
+import UnitPriceFields from '../../priceBook/components/UnitPriceFields';
 import { addLine, deleteLine, restoreLine, updateLine } from '../services/lineCommands';
 
 const SCHEMA = createFormSchema('quoteLines', LINE_FIELD_NAMES).extend({
@@ -94,33 +92,7 @@ export default function LineSheet({ view, line, kind = line.kind, onClose }) {
       {usesPriceBook && (
         <ItemSuggestions form={form} currency={currency} onSelect={applySuggestion} />
       )}
-      <Row align="flex-start">
-        <FormNumberField
-          form={form}
-          name="qty"
-          label="Quantity"
-          nextName="unitPrice"
-          style={styles.narrow}
-        />
-        <FormTextField
-          form={form}
-          name="unit"
-          label="Unit"
-          autoCapitalize="none"
-          autoCorrect={false}
-          nextName="unitPrice"
-          style={styles.narrow}
-        />
-        <FormNumberField
-          form={form}
-          name="unitPrice"
-          label="Unit price"
-          suffix={currency}
-          style={styles.wide}
-          onSubmitEditing={form.submit}
-        />
-      </Row>
-      <UnitSuggestions form={form} />
+      <UnitPriceFields form={form} currency={currency} hasQuantity />
       {line && <FormChipField form={form} name="kind" label="Section" options={LINE_KINDS} />}
       {usesPriceBook && (
         <FormSwitchField form={form} name="updatesPriceBook" label="Remember in price book" />
@@ -129,5 +101,3 @@ export default function LineSheet({ view, line, kind = line.kind, onClose }) {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ narrow: { flex: 2 }, wide: { flex: 3.4 } });

@@ -1,14 +1,14 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Footer from '../../../components/Footer';
+import DiscardGuard from '../../../components/forms/DiscardGuard';
 import { controlStyles } from '../../../components/forms/Field';
 import TextField from '../../../components/forms/TextField';
 import Icon from '../../../components/Icon';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import DiscardSheet from '../../../components/sheets/DiscardSheet';
 import Text from '../../../components/Text';
 import TextButton from '../../../components/TextButton';
 import { SPACING } from '../../../constants/layout';
@@ -28,6 +28,7 @@ export default function PriceBookPicker({ target, currency }) {
   const { languageTag, formatNumber } = useFormatters();
   const items = useRecords('priceBookItems');
   const [addItems, isBusy] = useBusyCommand(addPriceBookItems);
+  const isAdded = useRef(false);
   // The typed quantity of each picked item by id, in picking order.
   const [quantityTexts, setQuantityTexts] = useState({});
 
@@ -42,12 +43,6 @@ export default function PriceBookPicker({ target, currency }) {
     .map((id) => ({ item: items.find((item) => item.id === id), qty: parseQuantity(id).data }))
     .filter(({ item }) => item);
   const invalidItem = selections.find(({ qty }) => qty === undefined)?.item;
-
-  const isAdded = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(selections.length > 0, ({ data }) =>
-    isAdded.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
-  );
 
   async function handleAdd() {
     isAdded.current = (await addItems(target, selections)).isSuccess;
@@ -122,12 +117,7 @@ export default function PriceBookPicker({ target, currency }) {
           />
         </Footer>
       )}
-      {blockedAction && (
-        <DiscardSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard isDirty={selections.length > 0} getIsSaving={() => isAdded.current} />
     </Screen>
   );
 }

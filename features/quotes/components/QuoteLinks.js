@@ -30,8 +30,8 @@ function listDraftLinks({ quote, lines, usesPriceBook }, actions, onReorder) {
   ];
 }
 
-// Each status lists what its footer and its notice do not already offer.
-function listSentLinks({ quote, status, details, currentDate }, actions, hasUnconvertedLines) {
+// Each status lists what its footer does not already offer.
+function listSentLinks({ quote, status }, actions, hasUnconvertedLines) {
   const isUnanswered = quote.status === 'sent';
   return [
     hasUnconvertedLines && {
@@ -45,12 +45,12 @@ function listSentLinks({ quote, status, details, currentDate }, actions, hasUnco
       onPress: actions.openPreview,
     },
     isUnanswered && { title: 'Revise this quote', icon: 'create-outline', onPress: actions.revise },
-    status === 'sent' &&
-      details.issueDate !== currentDate && {
-        title: 'I didn’t send it',
-        icon: 'arrow-undo-outline',
-        onPress: actions.returnToDraft,
-      },
+    status === 'sent' && {
+      title: 'Return to draft',
+      subtitle: 'Only if your client never got it',
+      icon: 'arrow-undo-outline',
+      onPress: actions.returnToDraft,
+    },
     !isUnanswered && {
       title: `Not ${status} after all`,
       icon: 'arrow-undo-outline',
@@ -73,11 +73,12 @@ export default function QuoteLinks({ view, actions, onReorder }) {
     <View>
       {canManage && (
         <Card style={styles.links}>
-          {links.filter(Boolean).map(({ title, icon, color, onPress }) => (
+          {links.filter(Boolean).map(({ title, subtitle, icon, color, onPress }) => (
             <ListRow
               key={title}
               aria-label={title}
               title={title}
+              subtitle={subtitle}
               titleColor={color}
               leading={<Icon name={icon} size={22} color={color ?? 'secondary'} />}
               onPress={onPress}

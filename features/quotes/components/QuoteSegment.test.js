@@ -72,6 +72,14 @@ test('the price book picker adds the typed quantity', async () => {
   expect(getLines()[2]).toMatchObject({ description: 'Cable', qty: 2.5 });
 });
 
+test('leaving the price book picker with picked items asks first', async () => {
+  await renderQuote();
+  await pressControl('Add from price book');
+  await pressControl(/^Cable/, 'checkbox');
+  await pressControl('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a double tap on Send opens one share sheet', async () => {
   const { device } = await renderQuote();
   const button = screen.getByRole('button', { name: 'Send' });
@@ -106,6 +114,12 @@ test('a declined quote offers Revise and Delete project', async () => {
   await pressControl('Declined');
   expect(screen.getByRole('button', { name: 'Revise' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete project' })).toBeOnTheScreen();
+});
+
+test('a declined quote on a job in progress does not offer Delete project', async () => {
+  await renderQuote({ isSent: true, stage: 'execution' });
+  await pressControl('Declined');
+  expect(screen.queryByRole('button', { name: 'Delete project' })).toBeNull();
 });
 
 test('accepting offers to create tasks and materials separately', async () => {
