@@ -32,7 +32,7 @@ test('editing a project', async ({ app, sample, capture }) => {
   await app.signIn(sample.firm.owner);
   await app.openProject('Kitchen rewire');
   await app.press('Project options');
-  await app.press('Edit project');
+  await app.press(/^Edit project/);
   await capture('project-form-edit');
 
   await app.press(/^Client/);

@@ -29,13 +29,28 @@ export default function NewClientSheet({ draft, clients, onSelect, onClose }) {
   });
   return (
     <FormSheet form={form} title="New client" submitLabel="Add client" onClose={onClose}>
-      <FormTextField form={form} name="name" label="Client name" kind="name" nextName="phone" />
-      <FormTextField form={form} name="phone" label="Phone" kind="phone" nextName="email" />
+      <FormTextField
+        form={form}
+        name="name"
+        label="Client name"
+        kind="name"
+        autoComplete="off"
+        nextName="phone"
+      />
+      <FormTextField
+        form={form}
+        name="phone"
+        label="Phone"
+        kind="phone"
+        autoComplete="off"
+        nextName="email"
+      />
       <FormTextField
         form={form}
         name="email"
         label="Email"
         kind="email"
+        autoComplete="off"
         onSubmitEditing={form.submit}
       />
       <DuplicateNotice form={form} clients={clients} onSelect={onSelect} />

@@ -1,4 +1,4 @@
-export const TEST_POSITION = { lat: 51.4606, lng: -2.5978 };
+const TEST_POSITION = { lat: 51.4606, lng: -2.5978 };
 
 /** A phone in Bristol, 0.8 km from the default test project. */
 export function createTestLocation({ permission = 'granted' } = {}) {
