@@ -10,8 +10,8 @@ import TextButton from './TextButton';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears the tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 80;
+// Clears the tab bar with its timer, and a screen's footer button.
+const BOTTOM_OFFSET = 108;
 
 export default function ToastProvider({ children }) {
   const insets = useSafeAreaInsets();

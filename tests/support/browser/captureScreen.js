@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { withLargeText } from './withLargeText';
 
 // The last size stays in effect for the test's next steps.
 const SIZES = [
@@ -47,7 +48,7 @@ function listSmallTargets(page) {
     );
 }
 
-/** Saves screenshots/<width>/<name>.png at each size, and checks accessibility and target sizes. */
+/** Saves screenshots/<width>/<name>.png at each size and with large text, and checks accessibility. */
 export async function captureScreen(page, name) {
   for (const size of SIZES) {
     await applySize(page, size);
@@ -55,4 +56,9 @@ export async function captureScreen(page, name) {
   }
   expect.soft(await listAccessibilityViolations(page), `axe findings on ${name}`).toEqual([]);
   expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
+  await withLargeText(page, async () => {
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await page.screenshot({ path: `screenshots/large-text/${name}.png` });
+  });
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
 }

@@ -4,8 +4,9 @@ const path = require('node:path');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 
 function renderFigure(fileName) {
-  const images = [390, 320].map(
-    (width) => `<img src="${width}/${fileName}" width="${width}" alt="" loading="lazy">`,
+  const images = ['390', '320', 'large-text'].map(
+    (directory) =>
+      `<img src="${directory}/${fileName}" srcset="${directory}/${fileName} 2x" alt="" loading="lazy">`,
   );
   return `<figure><figcaption>${path.parse(fileName).name}</figcaption>${images.join(' ')}</figure>`;
 }
