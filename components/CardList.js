@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { PAGE_MARGIN } from '../constants/layout';
 import CardSlice from './CardSlice';
 import SectionHeader from './SectionHeader';
+import VirtualList from './VirtualList';
 
 const isHeader = (item) => item?.sectionHeader !== undefined;
 const getItemType = (item) => (isHeader(item) ? 'header' : 'row');
 const getItemKey = (item) => item.id;
-// FlashList's default would leave a row that is added at the top off-screen.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /**
  * A virtualized card of `renderRow(item)`. Items need an `id`. An item with `sectionHeader` (the
@@ -25,15 +23,13 @@ export default function CardList({ items, renderRow, ...props }) {
       </CardSlice>
     );
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
+
       {...props}
     />
   );
