@@ -59,7 +59,11 @@ export const priceBookItems = defineCollection({
   readers: 'owner',
   groups: {
     // `searchText` is the normalized description, stored so that a search normalizes only its query.
-    description: { kind: lineKind, description: lineDescription, searchText: z.string().max(1200) },
+    description: {
+      kind: lineKind,
+      description: lineDescription,
+      searchText: field.optionalText(1200),
+    },
     price: { unit: lineUnit, unitPrice: field.price },
     usage: { lastUsedAt: field.epochMilliseconds.default(0) },
   },
