@@ -4,13 +4,21 @@ import { addInvite } from '../../dev/seed/seedTeam';
 import { expect, test } from '../support/browser/fixtures';
 import { createEmailAddress, openVerificationLink } from '../support/mailInbox';
 
-test('settings as the owner', async ({ app, sample, capture }) => {
+test('settings as the owner', async ({ app, page, sample, capture }) => {
   await app.signIn(sample.firm.owner);
   await app.press('Settings');
   await capture('settings-owner');
   await app.press(/^Subscription/);
   await capture('plan-subscription-pro');
   await app.press('Back');
+
+  const download = page.waitForEvent('download');
+  await app.press(/^Export my data/);
+  expect((await download).suggestedFilename()).toMatch(/^Setout export .+\.zip$/);
+
+  await app.press(/^Robin Ashby/);
+  await capture('settings-name');
+  await app.press('Close');
 
   await app.press('Change password');
   await app.fill('Current password', 'not the password');

@@ -80,3 +80,20 @@ test('a new company, then one with long names', async ({ app, page, capture }) =
   await app.press('Invite');
   await capture('plan-upgrade-collaborators');
 });
+
+test('what a collaborator gets', async ({ app, page, sample, capture }) => {
+  await app.signIn(sample.crew[0]);
+  for (const tab of ['Calendar', 'Calculators', 'Community', 'Map']) {
+    await app.openTab(tab);
+    await capture(`team-collaborator-${tab.toLowerCase()}`);
+  }
+  await expect(app.getControl('Team', 'tab')).toHaveCount(0);
+
+  await app.openProject('Kitchen rewire');
+  for (const segment of ['Overview', 'Planning']) {
+    await app.openTab(segment);
+    await capture(`team-collaborator-${segment.toLowerCase()}`);
+    await expect(page.getByText('£')).toHaveCount(0);
+  }
+  await expect(app.getControl('Quote', 'tab')).toHaveCount(0);
+});

@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions';
 import { createFakeReceiptVerifier } from '../../../dev/functions/createFakeReceiptVerifier';
 import { createInboxMailer } from '../../../dev/functions/createInboxMailer';
 import { createAccountFunctions } from '../../../functions/accounts';
@@ -8,7 +9,7 @@ import { createAdminClient, runCallable } from '../../support/firebaseAdmin';
 /** The team, billing and account functions in this process. `overrides` replace dependencies. */
 export function createTeamServer(overrides) {
   // Tests provoke the failures that the functions log.
-  for (const level of ['warn', 'error']) jest.spyOn(console, level).mockImplementation(jest.fn());
+  for (const level of ['warn', 'error']) jest.spyOn(logger, level).mockImplementation(jest.fn());
   const dependencies = {
     ...createAdminClient(),
     mailer: createInboxMailer(),
