@@ -34,7 +34,10 @@ const UNIT_TESTS = matchTests(
 
 const SHARED = {
   modulePathIgnorePatterns: ['<rootDir>/dist'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setupCleanup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/support/setupCleanup.js',
+    '<rootDir>/tests/support/setupFetch.js',
+  ],
 };
 
 function createNodeProject(displayName, testMatch) {

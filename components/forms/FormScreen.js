@@ -1,11 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import Footer from '../Footer';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
 import ScrollContent from '../ScrollContent';
-import DiscardSheet from '../sheets/DiscardSheet';
+import DiscardGuard from './DiscardGuard';
 import SubmitButton from './SubmitButton';
 
 /** A long `useSchemaForm` form. Leaving it with changes asks first, except from its `onSubmit`. */
@@ -17,15 +15,7 @@ export default function FormScreen({
   isScrollEnabled = true,
   children,
 }) {
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(isDirty, ({ data }) => {
-    if (form.getIsSubmitting()) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
-  });
-
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <ScrollContent gap="lg" scrollEnabled={isScrollEnabled}>
@@ -34,12 +24,7 @@ export default function FormScreen({
       <Footer>
         <SubmitButton form={form} label={submitLabel} variant={submitVariant} />
       </Footer>
-      {blockedAction && (
-        <DiscardSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard isDirty={isDirty} getIsSaving={form.getIsSubmitting} />
     </Screen>
   );
 }

@@ -18,11 +18,10 @@ async function callAuthEmulator(method, body) {
   const url = `http://127.0.0.1:${EMULATOR_PORTS.auth}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/${method}`;
   const response = await fetch(url, {
     method: 'POST',
-    // Loading a test file can outlast the emulator's keep-alive, so no socket is reused.
+
     headers: {
       Authorization: 'Bearer owner',
       'Content-Type': 'application/json',
-      Connection: 'close',
     },
     body: JSON.stringify(body),
   });
