@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../constants/colors';
 import { CONTROL_HEIGHT, FLOATING_SHADOW, PAGE_MARGIN, RADII, SPACING } from '../constants/layout';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { ToastContext } from '../hooks/useToast';
 import Icon from './Icon';
 import Text from './Text';
@@ -15,6 +16,7 @@ const BOTTOM_OFFSET = 108;
 
 export default function ToastProvider({ children }) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const [toast, setToast] = useState(null);
 
   useEffect(() => {
@@ -40,7 +42,7 @@ export default function ToastProvider({ children }) {
           role="status"
           style={[
             styles.toast,
-            { bottom: insets.bottom + BOTTOM_OFFSET },
+            { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET },
             !toast.action && styles.passive,
           ]}
         >

@@ -39,6 +39,8 @@ export default function TextField({
           aria-label={label}
           placeholderTextColor={COLORS.muted}
           maxFontSizeMultiplier={2}
+          // The field grows instead, which lets iOS scroll the form to keep the caret above the keyboard.
+          scrollEnabled={false}
           returnKeyType={props.multiline ? undefined : 'done'}
           style={[styles.input, props.multiline && styles.multiline]}
           onFocus={() => {
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 104,
-    maxHeight: 240,
+
     paddingVertical: SPACING.md,
     textAlignVertical: 'top',
   },
