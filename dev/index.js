@@ -14,12 +14,12 @@ const { createPlatform } =
   Platform.OS === 'web' ? require('./preview/previewPlatform') : require('./phonePlatform');
 
 const settings = createDevSettings();
-const { device, persistence, serverUrl } = createPlatform(settings);
+const { asyncStorage = AsyncStorage, device, persistence, serverUrl } = createPlatform(settings);
 
 const services = {
   ...createDevServices({
     backend: createBackend(connectToEmulators({ host: new URL(serverUrl).hostname, persistence })),
-    asyncStorage: AsyncStorage,
+    asyncStorage,
     device,
     settings,
     getSampleUrl: (name) => `${serverUrl}/samples/${name}`,

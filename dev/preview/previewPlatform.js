@@ -9,6 +9,7 @@ import PreviewMapView from './PreviewMapView';
 import { previewDocuments, previewImages } from './previewPickers';
 import { previewPrinter } from './previewPrinter';
 import PreviewSignaturePad from './PreviewSignaturePad';
+import { previewStorage } from './previewStorage';
 
 // The bottom sheet's input calls this React Native method, which react-native-web names differently.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
@@ -67,5 +68,10 @@ export function createPlatform(settings) {
     printer: previewPrinter,
     sharing,
   };
-  return { device, persistence: browserLocalPersistence, serverUrl: window.location.origin };
+  return {
+    asyncStorage: previewStorage,
+    device,
+    persistence: browserLocalPersistence,
+    serverUrl: window.location.origin,
+  };
 }
