@@ -18,7 +18,8 @@ function requireVariable(name, minLength = 1) {
 }
 
 const projectId = requireVariable('FIREBASE_PROJECT_ID');
-const { HOST = '127.0.0.1', PORT = 8787 } = process.env;
+const host = process.env.HOST ?? '127.0.0.1';
+const port = process.env.PORT ?? 8787;
 
 const app = createMediaApp({
   serviceToken: requireVariable('MEDIA_SERVICE_TOKEN', MIN_TOKEN_LENGTH),
@@ -27,8 +28,8 @@ const app = createMediaApp({
   documentsUrl: `https://firestore.googleapis.com/v1/projects/${projectId}/databases/(default)/documents`,
 });
 
-const server = app.listen(PORT, HOST, (error) => {
+const server = app.listen(port, host, (error) => {
   if (error) throw error;
-  console.log(`Media server listening on ${HOST}:${PORT}`);
+  console.log(`Media server listening on ${host}:${port}`);
 });
 server.requestTimeout = REQUEST_TIMEOUT_MS;
