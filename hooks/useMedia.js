@@ -7,7 +7,7 @@ import { useIsOffline } from './useSyncStatus';
 export function useMediaUri(storageKey, uploadState) {
   const { media } = useWorkspace();
   const isOffline = useIsOffline();
-  const { data, isPending } = useQuery({
+  const { data, isFetching, refetch } = useQuery({
     queryKey: ['mediaUri', storageKey, uploadState, isOffline],
     queryFn: () => media.getUri(storageKey),
     enabled: Boolean(storageKey),
@@ -15,7 +15,7 @@ export function useMediaUri(storageKey, uploadState) {
     placeholderData: (uri, previousQuery) =>
       previousQuery?.queryKey[1] === storageKey ? uri : undefined,
   });
-  return { uri: data ?? null, isLoading: Boolean(storageKey) && isPending };
+  return { uri: data ?? null, isLoading: !data && isFetching, reload: refetch };
 }
 
 /** 'pending', 'failed' or 'uploaded'. Only the uploading phone knows of a failure. */
