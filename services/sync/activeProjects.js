@@ -35,7 +35,6 @@ export function exceedsPlanLimit(state, { activityChange }) {
  * a device reopens a project while another deletes it.
  */
 export function planActiveListRepair(store, { activityChange }) {
-  const { companyPath } = activityChange;
   const company = selectCompany(store.getState());
   const projectId = company.activeProjectIds.find((id) => {
     const reference = { partitionId: COMPANY_PARTITION, collection: 'projects', id };
@@ -46,7 +45,6 @@ export function planActiveListRepair(store, { activityChange }) {
   return {
     entries: [],
     writes: [],
-    activityChange: { companyPath, projectId, isActive: false },
-    company: { collection: 'companies', id: company.id, path: companyPath },
+    activityChange: { ...activityChange, projectId, isActive: false },
   };
 }

@@ -9,6 +9,8 @@ import { listSendableEntries } from './entryDependencies';
 import { selectSyncScope } from './queries';
 
 const RESYNC_DEBOUNCE_MS = 300;
+// The SDK spends most of a large batch's time updating listeners, so they pause for this many entries.
+const MIN_BACKLOG_LENGTH = 100;
 
 // Firestore errors carry a code and are retried. These codes, or none, mean a defect.
 const DEFECT_CODES = [undefined, 'failed-precondition', 'client-failed'];
@@ -17,7 +19,14 @@ const DEFECT_CODES = [undefined, 'failed-precondition', 'client-failed'];
  * Syncs `store` with `remote` between `start()` and `stop()`. `status` is a zustand store of
  * `{ isOffline, isLive, hasConfirmedUser, isStorageFull, lastSyncedAt }`.
  */
-export function createSyncEngine({ store, remote, connectivity, reportError }) {
+export function createSyncEngine(options) {
+  const {
+    store,
+    remote,
+    connectivity,
+    reportError,
+    minBacklogLength = MIN_BACKLOG_LENGTH,
+  } = options;
   const status = createStore(() => ({
     isOffline: false,
     isLive: false,
@@ -30,7 +39,8 @@ export function createSyncEngine({ store, remote, connectivity, reportError }) {
   let isStarted = false;
   let isConnected = true;
   let isListening = false;
-  let isSending = false;
+  let isSendingBacklog = false;
+  let isPusherWaiting = false;
   let resyncTimer = null;
 
   const monitor = createResponseMonitor({ onTimeout: updateStatus, onReconnectDue: resync });
@@ -48,11 +58,16 @@ export function createSyncEngine({ store, remote, connectivity, reportError }) {
   const pusher = createPusher({
     store,
     remote,
-    canPush: listeners.hasPulled,
+    canPush: () => isSendingBacklog || listeners.hasPulled(),
     onError: handleError,
-    onSendingChange(value) {
-      isSending = value;
+    onWaitingChange(value) {
+      isPusherWaiting = value;
       updateStatus();
+    },
+    onQueueLength(length) {
+      if (length > 0 && length < minBacklogLength) return;
+      isSendingBacklog = length > 0;
+      if (updateListeners()) updateStatus();
     },
   });
 
@@ -63,9 +78,8 @@ export function createSyncEngine({ store, remote, connectivity, reportError }) {
   }
 
   function updateStatus() {
-    monitor.setWaiting(
-      Boolean(unsubscribeCallbacks) && (isSending || !listeners.hasStatus('live')),
-    );
+    const hasAnswered = isSendingBacklog || listeners.hasStatus('live');
+    monitor.setWaiting(Boolean(unsubscribeCallbacks) && (isPusherWaiting || !hasAnswered));
     const isLive = listeners.hasPulled() && !monitor.hasTimedOut();
     const isSynced = isLive && listSendableEntries(store.getState().outbox).length === 0;
     status.setState({
@@ -77,10 +91,11 @@ export function createSyncEngine({ store, remote, connectivity, reportError }) {
   }
 
   const updateListeners = () =>
-    listeners.setScope(isListening ? selectSyncScope(store.getState()) : null);
+    listeners.setScope(isListening && !isSendingBacklog ? selectSyncScope(store.getState()) : null);
 
   function setListening(value) {
     isListening = value;
+    isSendingBacklog = false;
     pusher.cancelRetry();
     updateListeners();
     updateStatus();

@@ -1,5 +1,6 @@
 import { selectCompany, selectRecords } from '../../domain/records/selectors';
 import { commitProject, commitTask, commitUpdate } from '../../tests/support/sampleCommands';
+import { MIN_BACKLOG_LENGTH } from '../../tests/support/simulation/createSimulatedPhone';
 import { createFirestoreError } from '../../tests/support/simulation/createSimulatedServer';
 import {
   advanceTime,
@@ -54,6 +55,19 @@ describe('sending', () => {
 
     expect(listServerTitles()).toEqual(['First', 'Second']);
     expect(commitBatch).toHaveBeenCalledTimes(1);
+  });
+
+  test('a backlog goes out with the listeners paused, and they resume afterwards', async () => {
+    const listenerCounts = [];
+    server.subscribe(() => listenerCounts.push(phone.app.remote.listeners.size));
+    phone.setReachable(false);
+    for (let index = 0; index < MIN_BACKLOG_LENGTH; index += 1)
+      await commitTask(phone.app, projectId);
+
+    await reconnectPhone();
+
+    expect(listenerCounts).toEqual([0]);
+    expect(getStatus().isLive).toBe(true);
   });
 
   test('a transient error is retried and never marks the command failed', async () => {

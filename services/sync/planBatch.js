@@ -4,7 +4,8 @@ import { mergeRecord, pickNewerGroups } from '../../domain/records/mergeRecord';
 import { selectIsOwner } from '../../domain/records/selectors';
 import { getActivityChange } from './activeProjects';
 
-const MAX_WRITES_PER_BATCH = 400;
+// The SDK's cost is quadratic in a batch's length; beyond this it outweighs the round trips saved.
+const MAX_WRITES_PER_BATCH = 100;
 // Keeps a batch far below Firestore's 10 MiB request limit.
 const MAX_PATCHES_PER_BATCH = 1000;
 // Rules may read 20 documents for one batch, and they read each project before and after it.

@@ -81,3 +81,15 @@ test('editing a record that the SDK has not cached never stores a partial copy o
   expect(task).toMatchObject({ title: oldTask.title, ownerId: oldTask.ownerId });
   expect(listTasks(undefined)).toEqual([]);
 });
+
+test('a backlog of several batches syncs around one refused command', async () => {
+  workspace.settings.setState({ isOffline: true });
+  for (let index = 0; index < 120; index += 1)
+    await commitTask(workspace, index === 10 ? 'missing-project' : oldTask.projectId);
+
+  workspace.settings.setState({ isOffline: false });
+  await waitUntilSynced(workspace);
+
+  const { outbox } = workspace.store.getState();
+  expect(outbox.map((entry) => entry.patches[0].partitionId)).toEqual(['missing-project']);
+});

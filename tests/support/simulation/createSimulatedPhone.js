@@ -5,6 +5,8 @@ import { ANDROID_DEFAULT_CAPACITY_BYTES, createMemoryStorage } from '../createMe
 import { createSimulatedRemote } from './createSimulatedRemote';
 
 const MAX_STORAGE_DELAY_TICKS = 12;
+// Low enough that short schedules also send with the listeners paused.
+export const MIN_BACKLOG_LENGTH = 4;
 
 /**
  * One launch's access to `disk`. `takeFault(operation)` returns 'kill', 'error' or undefined for
@@ -85,7 +87,13 @@ export function createSimulatedPhone({ server, uid, random }) {
     const store = await createLocalStore({ storage, storedKeys, uid, getTime });
     const remote = createSimulatedRemote(server, phone.network);
     const reportError = (error) => phone.reportedErrors.push(error);
-    const sync = createSyncEngine({ store, remote, connectivity, reportError });
+    const sync = createSyncEngine({
+      store,
+      remote,
+      connectivity,
+      reportError,
+      minBacklogLength: MIN_BACKLOG_LENGTH,
+    });
     phone.app = { store, sync, remote };
     sync.start();
   }
