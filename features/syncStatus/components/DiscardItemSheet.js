@@ -1,20 +1,27 @@
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useCommand } from '../../../hooks/useCommand';
 import { useSelector } from '../../../hooks/useRecords';
-import { formatCount } from '../../../utils/text';
 import { discardItem, listDependentEntries } from '../services/syncCommands';
 
 const MAX_LISTED_COUNT = 5;
 
-function describeLoss(item, dependentEntries) {
-  if (!item.entry)
-    return 'It’s deleted from this phone and from the project. This can’t be undone.';
-  const warning = `${item.label}\n\nThe change is deleted from this phone. This can’t be undone.`;
-  if (dependentEntries.length === 0) return warning;
-  const lines = dependentEntries.slice(0, MAX_LISTED_COUNT).map((entry) => `•  ${entry.label}`);
-  const unlistedCount = dependentEntries.length - lines.length;
-  if (unlistedCount > 0) lines.push(`•  and ${unlistedCount} more`);
-  return [`${warning} What you did on top of it goes too:\n`, ...lines].join('\n');
+function describeDiscard({ entry }, dependentEntries) {
+  if (!entry) {
+    const message = 'It’s deleted from this phone and from the project. This can’t be undone.';
+    return { title: 'Discard this upload?', message };
+  }
+  if (dependentEntries.length === 0) {
+    const message = 'It’s deleted from this phone without syncing. This can’t be undone.';
+    return { title: 'Discard this change?', message };
+  }
+  const labels = [entry, ...dependentEntries].map((other) => other.label);
+  const lines = labels.slice(0, MAX_LISTED_COUNT);
+  if (labels.length > lines.length) lines.push(`and ${labels.length - lines.length} more`);
+  const warning = 'The changes that build on this one go with it. This can’t be undone.\n';
+  return {
+    title: `Discard ${labels.length} changes?`,
+    message: [warning, ...lines.map((line) => `•  ${line}`)].join('\n'),
+  };
 }
 
 export default function DiscardItemSheet({ item, onClose }) {
@@ -22,11 +29,9 @@ export default function DiscardItemSheet({ item, onClose }) {
   const dependentEntries = useSelector((state) =>
     item.entry ? listDependentEntries(state, item.entry) : [],
   );
-  const subject = item.entry ? formatCount(dependentEntries.length + 1, 'change') : 'this upload';
   return (
     <ConfirmSheet
-      title={`Discard ${subject}?`}
-      message={describeLoss(item, dependentEntries)}
+      {...describeDiscard(item, dependentEntries)}
       confirmLabel="Discard"
       cancelLabel="Keep"
       onConfirm={() => {

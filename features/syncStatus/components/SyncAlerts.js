@@ -18,7 +18,9 @@ export default function SyncAlerts() {
   const previousFailedCount = useRef(failedCount);
 
   useEffect(() => {
-    if (failedCount > previousFailedCount.current) {
+    // On Sync status the toast would only cover the failure that it announces.
+    const isOnSyncStatus = navigation.getState().routes.at(-1).name === 'SyncStatus';
+    if (failedCount > previousFailedCount.current && !isOnSyncStatus) {
       const action = { label: 'Review', onPress: () => navigation.navigate('SyncStatus') };
       showToast({ message: describeFailedCount(failedCount), isError: true, action });
     }

@@ -41,8 +41,11 @@ export default function UnsyncedList() {
   const openItem = items.find((item) => item.id === sheet?.itemId);
   const closeSheet = () => setSheet(null);
 
-  const getCaption = ({ projectTitle, createdAt }) =>
-    joinCaption(projectTitle, createdAt && formatDateTime(createdAt));
+  const getCaption = ({ label, projectTitle, createdAt }) =>
+    joinCaption(
+      !label.includes(projectTitle) && projectTitle,
+      createdAt && formatDateTime(createdAt),
+    );
 
   function renderRow(item) {
     const hasProblem = item.state === 'failed' || item.state === 'blocked';
