@@ -14,7 +14,7 @@ const listPatches = (entries) => entries.flatMap((entry) => entry.patches);
  * Opens one user's records from `storage`, without the network. The result is a zustand store of
  * `{ uid, partitions, outbox, syncStates, recoveryCount }` with the methods below.
  */
-export async function createLocalStore({ storage, storedKeys, uid, getTime = Date.now }) {
+export async function createLocalStore({ storage, storedKeys, uid, getTime = () => Date.now() }) {
   const view = createStore(() => ({
     uid,
     partitions: {},
