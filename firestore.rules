@@ -711,11 +711,12 @@ service cloud.firestore {
 
     function isValidTimeEntriesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['deleted', 'start', 'end', 'note'], ['deletion', 'period', 'note'])
+      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'isFromTimer'], ['deleted', 'start', 'end', 'note'], ['deletion', 'period', 'note'])
         && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
         && isGroupCurrent(changedKeys, 'period', ['start', 'end'])
         && isGroupCurrent(changedKeys, 'note', ['note'])
         && isText(data.projectId, 1, 200)
+        && data.isFromTimer is bool
         && data.deleted is bool
         && data.start is int && data.start >= 0
         && (data.end == null || data.end is int && data.end >= 0)

@@ -37,30 +37,48 @@ export function getStopTime(entry, time) {
   return Math.max(time, entry.start + 1);
 }
 
-// The id breaks a tie, so that every device picks the same entry.
-const startsAfter = (entry, other) =>
-  entry.start === other.start ? entry.id > other.id : entry.start > other.start;
+// Seconds are not shown, so an entry may start in the minute in which another ends.
+const toMinute = (time) => (time === null ? Infinity : Math.floor(time / MINUTE_MS));
 
-/**
- * The one-timer rule for entries that different devices started: a running entry ends at the next
- * start among one user's `entries`. Returns `[{ entry, end }]`.
- */
-export function listSupersededTimers(entries, now) {
+// The id breaks a tie, so that every device picks the same entry.
+const compareStarts = (left, right) => left.start - right.start || (left.id > right.id ? 1 : -1);
+
+function findSupersedingEntry(entry, entries, now) {
+  return entries
+    .filter((other) => other !== entry && compareStarts(other, entry) > 0)
+    .filter((other) => other.end === null || other.start <= now)
+    .sort(compareStarts)[0];
+}
+
+/** A running entry ends at the next start, whether that was timed or typed. */
+function listRunningOverlaps(entries, now) {
   return entries
     .filter((entry) => entry.end === null)
     .flatMap((entry) => {
-      const laterStarts = entries
-        .filter((other) => startsAfter(other, entry) && (other.end === null || other.start <= now))
-        .map((other) => other.start);
-      if (laterStarts.length === 0) return [];
-      return [{ entry, end: getStopTime(entry, Math.min(...laterStarts)) }];
+      const nextEntry = findSupersedingEntry(entry, entries, now);
+      return nextEntry ? [{ entry, end: getStopTime(entry, nextEntry.start) }] : [];
     });
+}
+
+/** A stopped timer ends at the next timer's start. Hours that the user typed are never cut. */
+function listStoppedOverlaps(entries) {
+  const timers = entries.filter((entry) => entry.isFromTimer).sort(compareStarts);
+  return timers
+    .slice(0, -1)
+    .map((entry, index) => ({ entry, end: getStopTime(entry, timers[index + 1].start) }))
+    .filter(({ entry, end }) => entry.end !== null && toMinute(entry.end) > toMinute(end));
+}
+
+/**
+ * The one-timer rule for one user's `entries`, which overlap only when different devices started
+ * them offline. Returns `[{ entry, end }]` for each earlier timer and the time at which it ends.
+ */
+export function listSupersededTimers(entries, now) {
+  return [...listRunningOverlaps(entries, now), ...listStoppedOverlaps(entries)];
 }
 
 /** Another of `entries` that shares time with `entry`. A running entry has no upper bound. */
 export function findOverlappingEntry(entries, entry) {
-  // Seconds are not shown, so an entry may start in the minute in which another ends.
-  const toMinute = (time) => (time === null ? Infinity : Math.floor(time / MINUTE_MS));
   return entries.find(
     (other) =>
       other.id !== entry.id &&

@@ -38,6 +38,7 @@ export const checklistItems = defineSiteCollection({
 export const timeEntries = defineSiteCollection({
   readers: 'author',
   isNeededAtLaunch: (entry) => entry.end === null && !entry.deleted,
+  fixedFields: { isFromTimer: z.boolean().default(false) },
   groups: {
     period: { start: field.epochMilliseconds, end: field.optional(field.epochMilliseconds) },
     note: { note: field.optionalText(500) },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/timeEntries';
 import {
   listSupersededTimers,
@@ -7,12 +7,14 @@ import {
   selectRunningEntry,
 } from '../../../domain/timers';
 import { useCommand } from '../../../hooks/useCommand';
-import { useStableSelector } from '../../../hooks/useRecords';
+import { useSelector, useStableSelector } from '../../../hooks/useRecords';
+import { useToast } from '../../../hooks/useToast';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { endSupersededTimers } from '../services/timeCommands';
 import LongTimerSheet from './LongTimerSheet';
 
 const SNOOZE_MS = 2 * HOUR_MS;
+const OVERLAP_MESSAGE = 'Two of your timers overlapped. The first now ends when the second began.';
 
 function LongTimerPrompt({ entry }) {
   const now = useCurrentTime(MINUTE_MS);
@@ -21,18 +23,20 @@ function LongTimerPrompt({ entry }) {
   return <LongTimerSheet entry={entry} onClose={() => setSnoozedUntil(now + SNOOZE_MS)} />;
 }
 
-const selectSupersededId = (state) =>
-  listSupersededTimers(selectOwnEntries(state), Date.now())[0]?.entry.id;
+const findSupersededId = (entries) => listSupersededTimers(entries, Date.now())[0]?.entry.id;
 
-/** Keeps one timer running when devices disagree, and asks about one that was left on. */
+/** Applies the one-timer rule when devices disagree, and asks about a timer that was left on. */
 export default function TimerWatcher() {
   const entry = useStableSelector(selectRunningEntry);
-  const supersededId = useStableSelector(selectSupersededId);
+  const entries = useSelector(selectOwnEntries);
+  const supersededId = useMemo(() => findSupersededId(entries), [entries]);
   const endTimers = useCommand(endSupersededTimers);
+  const showToast = useToast();
 
   useEffect(() => {
-    if (supersededId) endTimers();
-  }, [supersededId, endTimers]);
+    if (!supersededId) return;
+    endTimers().then(({ isSuccess }) => isSuccess && showToast({ message: OVERLAP_MESSAGE }));
+  }, [supersededId, endTimers, showToast]);
 
   return entry && !supersededId ? <LongTimerPrompt key={entry.id} entry={entry} /> : null;
 }

@@ -30,7 +30,7 @@ export function startTimer({ store }, project) {
       label,
       changes: [
         ...runningEntries.map((entry) => createStopChange(entry, start)),
-        createRecord('timeEntries', { projectId: project.id, start }),
+        createRecord('timeEntries', { projectId: project.id, start, isFromTimer: true }),
       ],
     };
   });

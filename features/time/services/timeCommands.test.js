@@ -23,7 +23,8 @@ const getPeriod = (fromHoursAgo, toHoursAgo) => ({
 let workspace;
 let kitchen;
 let loft;
-const listEntries = (project) => selectRecords(workspace.store.getState(), 'timeEntries', project.id);
+const listEntries = (project) =>
+  selectRecords(workspace.store.getState(), 'timeEntries', project.id);
 const receiveEntry = (project, fields, options) =>
   workspace.receive('timeEntries', { projectId: project.id, ...fields }, options);
 
@@ -92,6 +93,35 @@ describe('timers that two devices started offline', () => {
 
     expect(listEntries(kitchen)[0].end).toBe(later.start);
     expect(listEntries(loft)).toEqual([later]);
+  });
+
+  describe('when the earlier has been stopped', () => {
+    const receiveTimer = (project, period) =>
+      receiveEntry(project, { ...period, isFromTimer: true });
+
+    test.each([
+      ['is still running', null],
+      ['has been stopped', 1],
+    ])('it ends at the start of a later one that %s', async (_, laterEnd) => {
+      await receiveTimer(kitchen, getPeriod(5, 2));
+      const later = await receiveTimer(loft, getPeriod(3, laterEnd));
+      await endSupersededTimers(workspace);
+      expect(listEntries(kitchen)[0].end).toBe(later.start);
+    });
+
+    test('it is unchanged by a timer that started after its end', async () => {
+      const earlier = await receiveTimer(kitchen, getPeriod(5, 4));
+      await receiveTimer(loft, getPeriod(3, 1));
+      await endSupersededTimers(workspace);
+      expect(listEntries(kitchen)).toEqual([earlier]);
+    });
+
+    test('it is unchanged when the user typed it', async () => {
+      const earlier = await receiveEntry(kitchen, getPeriod(5, 2));
+      await receiveTimer(loft, getPeriod(3, 1));
+      await endSupersededTimers(workspace);
+      expect(listEntries(kitchen)).toEqual([earlier]);
+    });
   });
 
   test('one keeps running when both started in the same millisecond', async () => {
