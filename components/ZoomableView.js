@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -17,16 +17,25 @@ const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_DELAY_MS = 250;
 const TAP_DISTANCE = 12;
 
-function ZoomableContent({ layout, onZoomChange, onTap, children }) {
+function ZoomableContent({ layout, onScrollLockChange, onTap, children }) {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [hasTwoTouches, setHasTwoTouches] = useState(false);
 
-  function reportScale(scale) {
-    setIsZoomed(scale > 1);
-    onZoomChange?.(scale > 1);
-  }
+  // A native scroller starts after less movement than a pinch does, and would cancel the pinch.
+  const locksScroll = isZoomed || hasTwoTouches;
+  const reportScrollLock = useEffectEvent((isLocked) => onScrollLockChange?.(isLocked));
+  useEffect(() => {
+    if (!locksScroll) return undefined;
+    reportScrollLock(true);
+    return () => reportScrollLock(false);
+  }, [locksScroll]);
 
   const pinch = Gesture.Pinch()
+    .withTestId('zoomable-pinch')
+    .onTouchesDown(({ numberOfTouches }) => scheduleOnRN(setHasTwoTouches, numberOfTouches > 1))
+    .onTouchesUp(() => scheduleOnRN(setHasTwoTouches, false))
+    .onTouchesCancelled(() => scheduleOnRN(setHasTwoTouches, false))
     .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
       // The focal point jumps to the remaining finger when the other one lifts.
       if (numberOfPointers < 2) return;
@@ -34,7 +43,7 @@ function ZoomableContent({ layout, onZoomChange, onTap, children }) {
       const focalPoint = { x: focalX, y: focalY };
       transform.set(zoomAtPoint(current, current.scale * scaleChange, focalPoint, layout));
     })
-    .onEnd(() => scheduleOnRN(reportScale, transform.get().scale));
+    .onEnd(() => scheduleOnRN(setIsZoomed, transform.get().scale > 1));
 
   // Disabled at scale 1, which leaves swipes to a surrounding pager.
   const pan = Gesture.Pan()
@@ -53,14 +62,18 @@ function ZoomableContent({ layout, onZoomChange, onTap, children }) {
       const current = transform.get();
       const next = zoomAtPoint(current, current.scale > 1 ? 1 : DOUBLE_TAP_SCALE, point, layout);
       transform.set(withTiming(next, { duration: MOTION_DURATION_MS }));
-      scheduleOnRN(reportScale, next.scale);
+      scheduleOnRN(setIsZoomed, next.scale > 1);
     });
 
   const tap = Gesture.Tap()
     .withTestId('zoomable-tap')
     .enabled(Boolean(onTap))
     .maxDistance(TAP_DISTANCE)
-    .onStart((point) => scheduleOnRN(onTap, toContentFractions(point, transform.get(), layout)));
+    .onStart((point) => {
+      // The viewport may have grown since the last pan, which changes what is drawn.
+      const drawnTransform = clampTransform(transform.get(), layout);
+      scheduleOnRN(onTap, toContentFractions(point, drawnTransform, layout));
+    });
 
   const transformStyle = useAnimatedStyle(() => {
     const { scale, x, y } = clampTransform(transform.get(), layout);
@@ -85,7 +98,7 @@ function ZoomableContent({ layout, onZoomChange, onTap, children }) {
  * Pinch, pan and double tap on `children`, which fill the largest box with the aspect ratio of
  * `contentSize` (`{ width, height }`; by default the whole view). Change `key` to reset the zoom.
  *
- * - `onZoomChange(isZoomed)`: a surrounding pager should stop scrolling while zoomed.
+ * - `onScrollLockChange(isLocked)`: a surrounding pager must not scroll while zoomed or pinched.
  * - `onTap({ x, y })`: a single tap, as fractions of the content.
  * - `children` may be a function of `{ size, transform }`, a shared value of `{ scale, x, y }`.
  */

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
@@ -9,17 +9,16 @@ import { SPACING } from '../../../constants/layout';
 import { useMediaUri } from '../../../hooks/useMedia';
 
 /** One zoomable photo. Its thumbnail shows until the full image is on the phone. */
-export default function PhotoPage({ photo, onZoomChange }) {
+export default function PhotoPage({ photo, onScrollLockChange }) {
   const image = useMediaUri(photo.storageKey, photo.uploadState);
   const thumbnail = useMediaUri(photo.thumbnailKey, photo.uploadState);
   const uri = image.uri ?? thumbnail.uri;
-
-  // A page loses its zoom when it unmounts, so it must not keep the pager locked.
-  useEffect(() => () => onZoomChange(photo.id, false), [onZoomChange, photo.id]);
+  // Without the image's size, a zoomed photo could be panned wholly off the screen.
+  const [imageSize, setImageSize] = useState(null);
 
   if (uri) {
     return (
-      <ZoomableView onZoomChange={(isZoomed) => onZoomChange(photo.id, isZoomed)}>
+      <ZoomableView contentSize={imageSize} onScrollLockChange={onScrollLockChange}>
         <Image
           source={{ uri }}
           accessibilityLabel={photo.caption || 'Site photo'}
@@ -27,6 +26,7 @@ export default function PhotoPage({ photo, onZoomChange }) {
           // A bitmap scaled down to the screen would blur when zoomed.
           allowDownscaling={false}
           style={styles.image}
+          onLoad={({ source: { width, height } }) => setImageSize({ width, height })}
         />
       </ZoomableView>
     );
