@@ -3,21 +3,20 @@ import Notice from '../../../components/Notice';
 import { SPACING } from '../../../constants/layout';
 import { useCommand } from '../../../hooks/useCommand';
 import { useMediaUri, useUploadState } from '../../../hooks/useMedia';
-
-const retryUpload = ({ media }, storageKey) => media.retryUpload(storageKey);
+import { retryFileUpload } from '../../files/services/fileCommands';
 
 /** Explains an image that failed to upload, or that is not on this phone. */
 export default function FloorplanImageNotice({ floorplan }) {
   const { storageKey, uploadState } = floorplan;
   const hasFailed = useUploadState(floorplan) === 'failed';
   const { uri, isLoading } = useMediaUri(storageKey, uploadState);
-  const retry = useCommand(retryUpload);
+  const retry = useCommand(retryFileUpload);
   if (hasFailed) {
     return (
       <Notice
         kind="error"
         message="This didn’t upload, so only this phone has it."
-        action={{ label: 'Retry', onPress: () => retry(storageKey) }}
+        action={{ label: 'Retry', onPress: () => retry(floorplan) }}
         style={styles.notice}
       />
     );
@@ -25,7 +24,7 @@ export default function FloorplanImageNotice({ floorplan }) {
   if (uri || isLoading) return null;
   const message =
     uploadState === 'uploaded'
-      ? 'The drawing isn’t on this phone yet. Open it again when you have a connection.'
+      ? 'The drawing isn’t on this phone yet. It downloads when you have signal.'
       : 'The drawing will appear once the phone that added it has uploaded it.';
   return <Notice icon="cloud-offline-outline" message={message} style={styles.notice} />;
 }

@@ -31,6 +31,7 @@ export default function FloorplanList({ project, Layout }) {
 
   const picker = useImagePicker({
     title: 'Add a floorplan',
+    target: { collection: 'floorplans', projectId: project.id },
     onPick: async ({ uris }) => {
       const { isSuccess, value: floorplanId } = await add(project.id, uris[0]);
       if (isSuccess) openFloorplan(floorplanId);

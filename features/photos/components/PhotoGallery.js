@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
@@ -6,6 +5,7 @@ import EmptyState from '../../../components/EmptyState';
 import ProjectSubscreen from '../../../components/ProjectSubscreen';
 import Row from '../../../components/Row';
 import SectionHeader from '../../../components/SectionHeader';
+import VirtualList from '../../../components/VirtualList';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
@@ -44,7 +44,7 @@ export default function PhotoGallery({ project }) {
     );
 
   const footer = canContribute && (
-    <Row>
+    <Row align="stretch">
       <Button
         label="Library"
         icon="images-outline"
@@ -58,12 +58,11 @@ export default function PhotoGallery({ project }) {
 
   return (
     <ProjectSubscreen project={project} title="Photos" footer={footer}>
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           <EmptyState

@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
 import { useToast } from '../../../hooks/useToast';
-import { recoverInterruptedPhotos } from '../services/photoCommands';
+import { recoverInterruptedPick } from '../services/recoverInterruptedPick';
 
-/** Saves the photos of a pick that Android interrupted by destroying the app. */
+/** Saves the photos or floorplan of a pick that Android interrupted by destroying the app. */
 export default function PhotoRecovery() {
-  const recoverPhotos = useCommand(recoverInterruptedPhotos);
+  const recoverPick = useCommand(recoverInterruptedPick);
   const showToast = useToast();
 
   useEffect(() => {
-    recoverPhotos().then(({ value: project }) => {
-      if (project) showToast({ message: `Your photos were added to “${project.title}”` });
+    recoverPick().then(({ value: message }) => {
+      if (message) showToast({ message });
     });
-  }, [recoverPhotos, showToast]);
+  }, [recoverPick, showToast]);
 
   return null;
 }

@@ -16,5 +16,6 @@ export function useAddPhotos(project) {
     if (isSuccess) showToast({ message: `Added ${countText} to “${project.title}”` });
   }
 
-  return useImagePicker({ allowsMultiple: true, photoProjectId: project.id, onPick: handlePick });
+  const target = { collection: 'photos', projectId: project.id };
+  return useImagePicker({ allowsMultiple: true, target, onPick: handlePick });
 }

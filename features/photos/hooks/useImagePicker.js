@@ -6,15 +6,16 @@ import { pickImages } from '../services/imagePicking';
 
 /**
  * Gets images from the camera or the library, and calls `onPick({ uris })` unless there are none.
+ * `target` is as in `pickImages`.
  * Render `sheet`: it is the menu that `chooseSource` opens, or a denied permission's explanation.
  */
-export function useImagePicker({ title, allowsMultiple = false, photoProjectId, onPick }) {
+export function useImagePicker({ title, allowsMultiple = false, target, onPick }) {
   const [pick] = useBusyCommand(pickImages);
   const [isChoosing, setIsChoosing] = useState(false);
   const [deniedPermission, setDeniedPermission] = useState(null);
 
   async function openSource(source) {
-    const { value: result } = await pick({ source, allowsMultiple, photoProjectId });
+    const { value: result } = await pick({ source, allowsMultiple, target });
     if (result?.deniedPermission) setDeniedPermission(result.deniedPermission);
     if (result?.uris.length > 0) await onPick(result);
   }

@@ -1,16 +1,15 @@
-import { UNREADABLE } from '../../../services/storage/createUserStorage';
+import { isStoredObject } from '../../../services/storage/createUserStorage';
 
-// Android may destroy the app while the picker is open, so the photos' project is saved first.
-const TARGET_KEY = 'photoTarget';
+// Android may destroy the app while the picker is open, so the pick's target is saved first.
+const TARGET_KEY = 'imageTarget';
 
 /**
- * Opens `source`, 'camera' or 'library', and resolves to the adapter's pick result. With
- * `photoProjectId`, `takeInterruptedPick` can recover the result after a restart.
+ * Opens `source`, 'camera' or 'library', and resolves to the adapter's pick result. `target` is
+ * `{ collection, projectId }`, which `takeInterruptedPick` returns after a restart.
  */
-export async function pickImages(workspace, { source, allowsMultiple, photoProjectId }) {
-  const { storage, services } = workspace;
+export async function pickImages({ storage, services }, { source, allowsMultiple, target }) {
   const { images } = services.device;
-  if (photoProjectId) await storage.writeValue(TARGET_KEY, photoProjectId);
+  await storage.writeValue(TARGET_KEY, target);
   try {
     return await (source === 'camera' ? images.takePhoto() : images.pickImages({ allowsMultiple }));
   } finally {
@@ -18,11 +17,11 @@ export async function pickImages(workspace, { source, allowsMultiple, photoProje
   }
 }
 
-/** Resolves to `{ projectId, pick }` once after an interrupted photo pick, otherwise to null. */
+/** Resolves to `{ target, pick }` once after an interrupted pick, otherwise to null. */
 export async function takeInterruptedPick({ storage, services }) {
-  const projectId = await storage.readValue(TARGET_KEY);
-  if (projectId === null) return null;
+  const target = await storage.readValue(TARGET_KEY);
+  if (target === null) return null;
   await storage.removeKeys([TARGET_KEY]);
   const pick = await services.device.images.getInterruptedPick();
-  return projectId !== UNREADABLE && pick.uris.length > 0 ? { projectId, pick } : null;
+  return isStoredObject(target) && pick.uris.length > 0 ? { target, pick } : null;
 }

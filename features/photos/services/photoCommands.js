@@ -1,11 +1,9 @@
 import { createMediaKey } from '../../../domain/mediaKeys';
 import { createRecord, updateRecord } from '../../../domain/records/changes';
-import { selectRecord } from '../../../domain/records/selectors';
 import { toDateString } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
 import { shareMedia } from '../../files/services/shareMedia';
-import { takeInterruptedPick } from './imagePicking';
 
 const IMAGE_MAX_SIZE = 2048;
 const THUMBNAIL_MAX_SIZE = 480;
@@ -77,14 +75,4 @@ export function sharePhoto(workspace, project, photo) {
     baseName: photo.caption || `${project.title} ${toDateString(photo.takenAt)}`,
     extension: 'jpg',
   });
-}
-
-/** Adds the photos of an interrupted pick. Resolves to their project, or to null without any. */
-export async function recoverInterruptedPhotos(workspace) {
-  const interrupted = await takeInterruptedPick(workspace);
-  if (!interrupted) return null;
-  const project = selectRecord(workspace.store.getState(), 'projects', interrupted.projectId);
-  if (!project) throw new UserError('Your last photo wasn’t saved: its project is no longer here.');
-  await addPhotos(workspace, project, interrupted.pick);
-  return project;
 }

@@ -3,8 +3,9 @@ import { createLocalWorkspace } from '../../../tests/support/createLocalWorkspac
 import { createMediaDevice } from '../../../tests/support/device/createMediaDevice';
 import { waitUntil } from '../../../tests/support/waitUntil';
 import { pickImages } from './imagePicking';
-import { addPhotos, recoverInterruptedPhotos, sharePhoto } from './photoCommands';
+import { addPhotos, sharePhoto } from './photoCommands';
 import { listGridItems, selectRecentPhotos } from './photoLists';
+import { recoverInterruptedPick } from './recoverInterruptedPick';
 
 let device;
 let workspace;
@@ -59,30 +60,37 @@ describe('after Android destroys the app', () => {
     device.images.getInterruptedPick.mockResolvedValue({ uris: [await createImage()] });
   });
 
-  async function leaveCameraOpen(photoProjectId) {
+  async function leaveCameraOpen(collection, projectId) {
     device.images.takePhoto.mockReturnValue(new Promise(() => undefined));
-    pickImages(workspace, { source: 'camera', photoProjectId });
+    pickImages(workspace, { source: 'camera', target: { collection, projectId } });
     await waitUntil(() => device.images.takePhoto.mock.calls.length > 0);
   }
 
   test('the photo is added once, to the project that the camera was opened for', async () => {
-    await leaveCameraOpen(project.id);
+    await leaveCameraOpen('photos', project.id);
 
-    await recoverInterruptedPhotos(workspace);
-    await recoverInterruptedPhotos(workspace);
+    await recoverInterruptedPick(workspace);
+    await recoverInterruptedPick(workspace);
 
     expect(listPhotos()).toHaveLength(1);
   });
 
+  test('a drawing is added as a floorplan', async () => {
+    await leaveCameraOpen('floorplans', project.id);
+    await recoverInterruptedPick(workspace);
+    expect(selectRecords(workspace.store.getState(), 'floorplans', project.id)).toHaveLength(1);
+  });
+
   test('an image picked for something else does not become a photo', async () => {
-    await pickImages(workspace, { source: 'camera', photoProjectId: project.id });
-    await recoverInterruptedPhotos(workspace);
+    const target = { collection: 'photos', projectId: project.id };
+    await pickImages(workspace, { source: 'camera', target });
+    await recoverInterruptedPick(workspace);
     expect(listPhotos()).toEqual([]);
   });
 
   test('the user is told when the project has gone', async () => {
-    await leaveCameraOpen('unassigned-project');
-    await expect(recoverInterruptedPhotos(workspace)).rejects.toThrow('no longer here');
+    await leaveCameraOpen('photos', 'unassigned-project');
+    await expect(recoverInterruptedPick(workspace)).rejects.toThrow('no longer here');
   });
 });
 

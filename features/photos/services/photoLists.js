@@ -1,6 +1,6 @@
 import { selectRecords } from '../../../domain/records/selectors';
-import { chunkItems, groupItems } from '../../../utils/collections';
-import { toDateString } from '../../../utils/dates';
+import { chunkItems } from '../../../utils/collections';
+import { parseDateString, toDateString } from '../../../utils/dates';
 import { memoizeByReference } from '../../../utils/memoizeByReference';
 
 export const GRID_COLUMN_COUNT = 3;
@@ -19,6 +19,7 @@ export function selectPhotos(state, projectId) {
 const listLastAdded = memoizeByReference((photos) => {
   const lastAdded = [];
   for (const photo of photos) {
+    if (photo.createdAt < lastAdded[RECENT_PHOTO_COUNT - 1]?.createdAt) continue;
     const laterCount = lastAdded.filter((other) => other.createdAt > photo.createdAt).length;
     lastAdded.splice(laterCount, 0, photo);
     lastAdded.splice(RECENT_PHOTO_COUNT);
@@ -31,10 +32,24 @@ export function selectRecentPhotos(state, projectId) {
   return listLastAdded(selectRecords(state, 'photos', projectId));
 }
 
-/** The grid as a flat list: each day's heading (`{ date, photoCount }`), then its rows (`{ photos }`). */
+/** `photos` are newest first, so only the first of each day needs a date conversion, which is slow. */
+function groupPhotosByDay(photos) {
+  const days = [];
+  let day = { startTime: Infinity };
+  for (const photo of photos) {
+    if (photo.takenAt < day.startTime) {
+      const date = toDateString(photo.takenAt);
+      day = { date, startTime: parseDateString(date).getTime(), photos: [] };
+      days.push(day);
+    }
+    day.photos.push(photo);
+  }
+  return days;
+}
+
+/** The grid of `selectPhotos`: each day's heading (`{ date, photoCount }`), then its rows (`{ photos }`). */
 export function listGridItems(photos) {
-  const photosByDate = groupItems(photos, (photo) => toDateString(photo.takenAt));
-  return [...photosByDate].flatMap(([date, dayPhotos]) => [
+  return groupPhotosByDay(photos).flatMap(({ date, photos: dayPhotos }) => [
     { id: date, date, photoCount: dayPhotos.length },
     ...chunkItems(dayPhotos, GRID_COLUMN_COUNT).map((row, index) => ({
       id: `${date}:${index}`,
