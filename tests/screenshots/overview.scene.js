@@ -107,6 +107,13 @@ test('a timer, offline and refused uploads', async ({ app, page, sample, capture
   await expect(app.getText('Pending')).toBeVisible();
   await expect(app.getText(/^Added 1 photo/)).toBeHidden();
   await capture('overview-offline');
+  await app.press('See all photos');
+  await capture('overview-photos-offline');
+  await app.press(/^Photo: Temporary supply/);
+  await expect(app.getText('This photo downloads when you have signal.')).toBeVisible();
+  await capture('overview-photo-not-downloaded');
+  await app.press('Close photo');
+  await app.press('Back');
 
   await app.press(/^Time log/);
   await capture('overview-time-log-running');

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import FormSheet from '../../../components/forms/FormSheet';
 import FormTextField from '../../../components/forms/FormTextField';
 import { createFormSchema } from '../../../domain/createFormSchema';
+import { useAddedHint } from '../../../hooks/useAddedHint';
 import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useSession';
@@ -13,7 +13,7 @@ const SCHEMA = createFormSchema('checklistItems', ['text']);
 export default function ChecklistItemSheet({ checklist, item, onClose }) {
   const workspace = useWorkspace();
   const deleteWithUndo = useDeleteWithUndo();
-  const [addedText, setAddedText] = useState(null);
+  const [hint, confirmAdded] = useAddedHint();
 
   async function saveItem(values, changedValues) {
     if (item) {
@@ -21,7 +21,7 @@ export default function ChecklistItemSheet({ checklist, item, onClose }) {
       onClose();
     } else {
       await addChecklistItem(workspace, checklist, values);
-      setAddedText(values.text);
+      confirmAdded(values.text);
       form.reset();
     }
   }
@@ -45,7 +45,7 @@ export default function ChecklistItemSheet({ checklist, item, onClose }) {
         form={form}
         name="text"
         label="What needs checking"
-        hint={addedText && `Added “${addedText}”. Type the next one.`}
+        hint={hint}
         autoFocus={!item}
         submitBehavior="submit"
         onSubmitEditing={form.submit}

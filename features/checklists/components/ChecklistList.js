@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
@@ -9,6 +8,7 @@ import { selectChecklistItems, selectGeneralChecklists } from '../../../domain/c
 import { selectProgress } from '../../../domain/projectProgress';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useSelector } from '../../../hooks/useRecords';
+import { useRecordSheet } from '../../../hooks/useRecordSheet';
 import ChecklistItemRow from './ChecklistItemRow';
 import ChecklistItemSheet from './ChecklistItemSheet';
 import ChecklistTitleSheet from './ChecklistTitleSheet';
@@ -33,9 +33,10 @@ function useChecklistSections(projectId) {
 export default function ChecklistList({ project }) {
   const { canManage, canContribute } = useProjectAccess(project);
   const sections = useChecklistSections(project.id);
-  const [editedChecklist, setEditedChecklist] = useState(null);
-  const [extendedChecklist, setExtendedChecklist] = useState(null);
-  const [editedItem, setEditedItem] = useState(null);
+  const checklists = sections.map(({ checklist }) => checklist);
+  const titleSheet = useRecordSheet(checklists);
+  const newItemSheet = useRecordSheet(checklists);
+  const itemSheet = useRecordSheet(sections.flatMap(({ items }) => items));
 
   function listRows({ checklist, items, doneCount }) {
     const sectionHeader = {
@@ -44,7 +45,7 @@ export default function ChecklistList({ project }) {
       action: canManage && {
         label: 'Edit',
         accessibilityLabel: `Edit ${checklist.title}`,
-        onPress: () => setEditedChecklist(checklist),
+        onPress: () => titleSheet.openRecord(checklist),
       },
     };
     const addRows = canManage ? [{ id: `add:${checklist.id}`, addsTo: checklist }] : [];
@@ -58,10 +59,14 @@ export default function ChecklistList({ project }) {
         aria-label={`Add to ${row.addsTo.title}`}
         icon="add"
         style={styles.addRow}
-        onPress={() => setExtendedChecklist(row.addsTo)}
+        onPress={() => newItemSheet.openRecord(row.addsTo)}
       />
     ) : (
-      <ChecklistItemRow item={row} canTick={canContribute} onEdit={canManage && setEditedItem} />
+      <ChecklistItemRow
+        item={row}
+        canTick={canContribute}
+        onEdit={canManage && itemSheet.openRecord}
+      />
     );
 
   return (
@@ -86,16 +91,15 @@ export default function ChecklistList({ project }) {
           />
         }
       />
-      {editedChecklist && (
-        <ChecklistTitleSheet checklist={editedChecklist} onClose={() => setEditedChecklist(null)} />
+      {canManage && titleSheet.isOpen && (
+        <ChecklistTitleSheet checklist={titleSheet.record} onClose={titleSheet.close} />
       )}
-      {extendedChecklist && (
-        <ChecklistItemSheet
-          checklist={extendedChecklist}
-          onClose={() => setExtendedChecklist(null)}
-        />
+      {canManage && newItemSheet.isOpen && (
+        <ChecklistItemSheet checklist={newItemSheet.record} onClose={newItemSheet.close} />
       )}
-      {editedItem && <ChecklistItemSheet item={editedItem} onClose={() => setEditedItem(null)} />}
+      {canManage && itemSheet.isOpen && (
+        <ChecklistItemSheet item={itemSheet.record} onClose={itemSheet.close} />
+      )}
     </ProjectSubscreen>
   );
 }

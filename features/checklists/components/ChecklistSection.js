@@ -38,7 +38,7 @@ export default function ChecklistSection({ project, checklist, title = checklist
           />
         ))}
       </Card>
-      {sheet.isOpen && (
+      {canManage && sheet.isOpen && (
         <ChecklistItemSheet checklist={checklist} item={sheet.record} onClose={sheet.close} />
       )}
     </Section>

@@ -8,6 +8,7 @@ import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
 import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { useProjectAccess } from '../../../hooks/useProjectAccess';
 import { useRecords } from '../../../hooks/useRecords';
+import { useRecordSheet } from '../../../hooks/useRecordSheet';
 import { sortItems } from '../../../utils/collections';
 import { pickAndAddFiles, shareFile } from '../services/fileCommands';
 import FileRow from './FileRow';
@@ -21,8 +22,8 @@ export default function FileList({ project }) {
   const [share, isSharing] = useBusyCommand(shareFile);
   const deleteWithUndo = useDeleteWithUndo();
   const [sharedFileId, setSharedFileId] = useState(null);
-  const [menuFile, setMenuFile] = useState(null);
-  const [renamedFile, setRenamedFile] = useState(null);
+  const menu = useRecordSheet(files);
+  const renameSheet = useRecordSheet(files);
 
   function openFile(file) {
     if (!isSharing) setSharedFileId(file.id);
@@ -31,7 +32,7 @@ export default function FileList({ project }) {
 
   const listActions = (file) => [
     { label: 'Open or share', icon: 'share-outline', onPress: () => openFile(file) },
-    { label: 'Rename', icon: 'create-outline', onPress: () => setRenamedFile(file) },
+    { label: 'Rename', icon: 'create-outline', onPress: () => renameSheet.openRecord(file) },
     {
       label: 'Delete',
       icon: 'trash-outline',
@@ -62,7 +63,7 @@ export default function FileList({ project }) {
             file={file}
             isOpening={isSharing && file.id === sharedFileId}
             onOpen={openFile}
-            onShowOptions={canManage && setMenuFile}
+            onShowOptions={canManage && menu.openRecord}
           />
         )}
         ListEmptyComponent={
@@ -77,14 +78,16 @@ export default function FileList({ project }) {
           />
         }
       />
-      {menuFile && (
+      {canManage && menu.isOpen && (
         <MenuSheet
-          title={menuFile.name}
-          actions={listActions(menuFile)}
-          onClose={() => setMenuFile(null)}
+          title={menu.record.name}
+          actions={listActions(menu.record)}
+          onClose={menu.close}
         />
       )}
-      {renamedFile && <RenameFileSheet file={renamedFile} onClose={() => setRenamedFile(null)} />}
+      {canManage && renameSheet.isOpen && (
+        <RenameFileSheet file={renameSheet.record} onClose={renameSheet.close} />
+      )}
     </ProjectSubscreen>
   );
 }

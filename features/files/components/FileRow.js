@@ -3,7 +3,6 @@ import IconButton from '../../../components/IconButton';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import SyncBadge from '../../../components/SyncBadge';
-import TextButton from '../../../components/TextButton';
 import { COLORS } from '../../../constants/colors';
 import { useCommand } from '../../../hooks/useCommand';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -29,6 +28,7 @@ export default function FileRow({ file, isOpening, onOpen, onShowOptions }) {
       title={file.name}
       subtitle={joinCaption(label, formatFileSize(file.size, formatters), detail)}
       subtitleColor={CAPTION_COLORS[uploadState]}
+      subtitleLineCount={0}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         isOpening ? (
@@ -40,7 +40,14 @@ export default function FileRow({ file, isOpening, onOpen, onShowOptions }) {
       trailingControl={
         (hasFailed || onShowOptions) && (
           <>
-            {hasFailed && <TextButton label="Retry" onPress={() => retryUpload(file)} />}
+            {hasFailed && (
+              <IconButton
+                icon="refresh"
+                label="Retry"
+                color="accent"
+                onPress={() => retryUpload(file)}
+              />
+            )}
             {onShowOptions && (
               <IconButton
                 icon="ellipsis-horizontal"

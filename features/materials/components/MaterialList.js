@@ -27,7 +27,7 @@ export default function MaterialList({ project }) {
   const sheet = useRecordSheet(materials);
 
   const footer = (canManage || toBuy.length > 0) && (
-    <Row>
+    <Row align="stretch">
       {toBuy.length > 0 && (
         <Button
           label="Share list"
@@ -69,7 +69,7 @@ export default function MaterialList({ project }) {
           />
         }
       />
-      {sheet.isOpen && (
+      {canManage && sheet.isOpen && (
         <MaterialSheet project={project} material={sheet.record} onClose={sheet.close} />
       )}
     </ProjectSubscreen>

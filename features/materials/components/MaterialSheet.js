@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Chip from '../../../components/Chip';
 import FormNumberField from '../../../components/forms/FormNumberField';
@@ -6,6 +5,7 @@ import FormSheet from '../../../components/forms/FormSheet';
 import FormTextField from '../../../components/forms/FormTextField';
 import Row from '../../../components/Row';
 import { createFormSchema } from '../../../domain/createFormSchema';
+import { useAddedHint } from '../../../hooks/useAddedHint';
 import { useDeleteWithUndo } from '../../../hooks/useDeleteWithUndo';
 import { useUser } from '../../../hooks/useRecords';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -26,7 +26,7 @@ export default function MaterialSheet({ project, material, onClose }) {
   const workspace = useWorkspace();
   const deleteWithUndo = useDeleteWithUndo();
   const units = COMMON_UNITS[useUser()?.units ?? 'metric'];
-  const [addedName, setAddedName] = useState(null);
+  const [hint, confirmAdded] = useAddedHint();
 
   async function saveMaterial(values, changedValues) {
     if (material) {
@@ -34,7 +34,7 @@ export default function MaterialSheet({ project, material, onClose }) {
       onClose();
     } else {
       await addMaterial(workspace, project, values);
-      setAddedName(values.name);
+      confirmAdded(values.name);
       form.reset(NEW_MATERIAL, { keepFieldsRef: true });
       form.setFocus('name');
     }
@@ -59,7 +59,7 @@ export default function MaterialSheet({ project, material, onClose }) {
         form={form}
         name="name"
         label="Material"
-        hint={addedName && `Added “${addedName}”. Type the next one.`}
+        hint={hint}
         autoFocus={!material}
         nextName="qty"
       />

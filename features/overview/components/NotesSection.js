@@ -49,7 +49,9 @@ export default function NotesSection({ project }) {
           <Note key={note.label} {...note} />
         ))}
       </Card>
-      {isEditing && <NotesSheet project={project} onClose={() => setIsEditing(false)} />}
+      {canManage && isEditing && (
+        <NotesSheet project={project} onClose={() => setIsEditing(false)} />
+      )}
     </Section>
   );
 }

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { deleteRecord } from '../../../domain/records/changes';
 import { selectRecords } from '../../../domain/records/selectors';
 import { memberRoutes } from '../../../navigation/routes/overviewRoutes';
-import {
-  buildServerRecord,
-  COLLABORATOR_ID,
-} from '../../../tests/support/createLocalWorkspace';
+import { buildServerRecord, COLLABORATOR_ID } from '../../../tests/support/createLocalWorkspace';
 import {
   createComponentWorkspace,
   renderWithWorkspace,
@@ -12,8 +12,8 @@ import {
 import { fillField, pressControl } from '../../../tests/support/userActions';
 import OverviewSegment from './OverviewSegment';
 
-// Keeps the stack's transition timers inside act().
-jest.useFakeTimers();
+// Keeps the stack's transition timers inside act(). Gestures reach React in a microtask.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 /** Renders the overview of a project with one checklist item and `photoCount` photos by the owner. */
 async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
@@ -21,7 +21,11 @@ async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
   const project = await workspace.receiveProject({ stage, clientPhone: '0117 496 0142' });
   const projectId = project.id;
   await workspace.store.loadProjects([projectId]);
-  const { id } = await workspace.receive('checklists', { projectId, kind: 'general', title: 'Fix' });
+  const { id } = await workspace.receive('checklists', {
+    projectId,
+    kind: 'general',
+    title: 'Fix',
+  });
   const item = { projectId, checklistId: id, text: 'Grommets in', position: 0 };
   await workspace.receive('checklistItems', item);
   const photos = Array.from({ length: photoCount }, (_, index) =>
@@ -37,9 +41,17 @@ async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
   await workspace.receiveRecords('photos', photos);
   await renderWithWorkspace(<OverviewSegment project={project} />, workspace, memberRoutes);
   return {
+    workspace,
     device: workspace.services.device,
     listRecords: (collection) => selectRecords(workspace.store.getState(), collection, projectId),
   };
+}
+
+const PAGE_SIZE = { width: 390, height: 600 };
+
+async function layOutPage(testId) {
+  const view = await screen.findByTestId(testId);
+  await act(async () => fireEvent(view, 'layout', { nativeEvent: { layout: PAGE_SIZE } }));
 }
 
 test('the client can be texted', async () => {
@@ -81,14 +93,15 @@ describe('photos', () => {
   test('swiping shows the next photo’s caption', async () => {
     await renderOverview({ photoCount: 2 });
     await pressControl('Photo: Wall 0');
-    const size = { width: 390, height: 600 };
-    await act(async () =>
-      fireEvent(screen.getByTestId('photo-pager'), 'layout', { nativeEvent: { layout: size } }),
-    );
+    await layOutPage('photo-pager');
 
     await act(async () =>
       fireEvent.scroll(screen.getByLabelText('Photos'), {
-        nativeEvent: { contentOffset: { x: 390 }, contentSize: size, layoutMeasurement: size },
+        nativeEvent: {
+          contentOffset: { x: 390 },
+          contentSize: PAGE_SIZE,
+          layoutMeasurement: PAGE_SIZE,
+        },
       }),
     );
 
@@ -119,6 +132,54 @@ describe('photos', () => {
     expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   });
+});
+
+describe('the viewer’s pager', () => {
+  const isPagerEnabled = () => screen.getByLabelText('Photos').props.scrollEnabled;
+  const getPinch = () => getByGestureTestId('zoomable-pinch');
+
+  function pinchToScale(scale) {
+    const touches = { numberOfPointers: 2, focalX: 100, focalY: 100 };
+    const events = [1, scale].map((value) => ({ ...touches, state: State.ACTIVE, scale: value }));
+    return act(async () => fireGestureHandler(getPinch(), events));
+  }
+
+  beforeEach(async () => {
+    await renderOverview();
+    await pressControl('Choose from library');
+    await pressControl(/^Photo: /);
+    await layOutPage('photo-pager');
+    await layOutPage('zoomable-view');
+  });
+
+  test('stops scrolling as soon as a second finger lands', async () => {
+    await act(async () => getPinch().handlers.onTouchesDown({ numberOfTouches: 2 }));
+    expect(isPagerEnabled()).toBe(false);
+  });
+
+  test('stops scrolling while the photo is zoomed', async () => {
+    await pinchToScale(2);
+    expect(isPagerEnabled()).toBe(false);
+  });
+
+  test('scrolls again once the photo is zoomed out', async () => {
+    await pinchToScale(2);
+    await pinchToScale(0.3);
+    expect(isPagerEnabled()).toBe(true);
+  });
+});
+
+test('the item form closes when its checklist is deleted', async () => {
+  const { workspace, listRecords } = await renderOverview();
+  await pressControl(/^Checklists/);
+  await pressControl('Add to Fix');
+
+  const [checklist] = listRecords('checklists');
+  await act(() =>
+    workspace.store.commit({ label: 'Delete', changes: [deleteRecord('checklists', checklist)] }),
+  );
+
+  expect(screen.queryByLabelText('What needs checking')).toBeNull();
 });
 
 test('an item that a collaborator ticks shows who and when', async () => {

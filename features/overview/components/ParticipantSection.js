@@ -71,7 +71,9 @@ export default function ParticipantSection({ project }) {
           <TextButton label={`Show all ${people.length}`} onPress={() => setIsExpanded(true)} />
         )}
       </Card>
-      {isAssigning && <AssignSheet project={project} onClose={() => setIsAssigning(false)} />}
+      {canManage && isAssigning && (
+        <AssignSheet project={project} onClose={() => setIsAssigning(false)} />
+      )}
       {contactSheet.isOpen && (
         <ContactSheet project={project} person={contactSheet.record} onClose={contactSheet.close} />
       )}

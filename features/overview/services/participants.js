@@ -2,6 +2,7 @@ import { resolveMemberId, selectCurrentMembers, selectMemberName } from '../../.
 import { selectCompany, selectRecords } from '../../../domain/records/selectors';
 import { sortItems } from '../../../utils/collections';
 import { normalizeText } from '../../../utils/text';
+import { isOnProject } from '../../tasks/services/taskAssignees';
 
 // A person is `{ id, kind, name, role, phone, email }`, with `kind` 'client', 'owner' or 'collaborator'.
 
@@ -21,7 +22,6 @@ function getRoleLabel({ role, status }) {
 
 /** The current members other than the user, by name, with `isAssigned` for `project`. */
 export function selectColleagues(state, project) {
-  const assigneeIds = project.assigneeIds.map((id) => resolveMemberId(state, id));
   const colleagues = selectCurrentMembers(state)
     .filter((member) => member.id !== state.uid)
     .map((member) => ({
@@ -31,7 +31,7 @@ export function selectColleagues(state, project) {
       role: getRoleLabel(member),
       phone: selectMemberPhone(state, member),
       email: member.email,
-      isAssigned: member.role === 'owner' || assigneeIds.includes(member.id),
+      isAssigned: isOnProject(state, project, member.id),
     }));
   return sortItems(colleagues, ({ kind, name }) => (kind === 'owner' ? '' : normalizeText(name)));
 }

@@ -16,6 +16,7 @@ export default function PermitRow({ permit, currentDate, onOpen }) {
       title={permit.type}
       subtitle={joinCaption(permit.reference, text)}
       subtitleColor={tone === 'red' ? 'danger' : 'muted'}
+      subtitleLineCount={0}
       leading={<IconTile icon="shield-checkmark-outline" tone={tone} />}
       trailing={
         <View style={styles.badges}>

@@ -29,6 +29,7 @@ export default function PlanningSection({
           <ListRow
             title={onAdd ? `No ${itemName}s yet` : `No ${itemName}s`}
             subtitle={onAdd && purpose}
+            subtitleLineCount={0}
             leading={<IconTile icon={icon} />}
             onPress={onAdd}
           />

@@ -28,6 +28,9 @@ jest.mock('../../../components/SectionHeader', () =>
   mockRenderCounter('../../../components/SectionHeader'),
 );
 
+// Keeps the stack's transition timers inside act(). Gestures reach React in a microtask.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 const getDate = (dayCount) => addDaysToDate(getCurrentDate(), dayCount);
 const listRenderedRowTitles = () => ListRow.mock.calls.map(([props]) => props.title);
 
@@ -153,7 +156,7 @@ describe('bookings', () => {
     const { workspace } = await renderPlanning();
     await act(async () => {
       const { id: projectId } = await workspace.receiveProject({ title: 'Loft conversion' });
-      const period = { from: '2027-01-01', to: getDate(30) };
+      const period = { from: getDate(-1), to: getDate(30) };
       await workspace.receive('resources', {
         projectId,
         name: 'Tower',

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import FormSheet from '../../../components/forms/FormSheet';
+import { useAddedHint } from '../../../hooks/useAddedHint';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useSession';
 import { addTask } from '../services/taskCommands';
@@ -9,16 +8,14 @@ import TaskFields, { TASK_SCHEMA } from './TaskFields';
 /** Stays open after each task, with the keyboard, the assignee and the due date kept. */
 export default function NewTaskSheet({ project, onClose }) {
   const workspace = useWorkspace();
-  const [hint, setHint] = useState('Add as many as you like, one after another.');
+  const [hint, confirmAdded] = useAddedHint('Add as many as you like, one after another.');
   const form = useSchemaForm({
     schema: TASK_SCHEMA,
     defaultValues: { title: '', assigneeId: null, due: null },
     onSubmit: async (values) => {
       await addTask(workspace, project.id, values);
       form.reset({ ...values, title: '' });
-      const confirmation = `Added “${values.title}”. Type the next one.`;
-      setHint(confirmation);
-      AccessibilityInfo.announceForAccessibility(confirmation);
+      confirmAdded(values.title);
     },
   });
   const titleProps = {

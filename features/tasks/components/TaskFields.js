@@ -7,7 +7,7 @@ import FormTextField from '../../../components/forms/FormTextField';
 import Row from '../../../components/Row';
 import { createFormSchema } from '../../../domain/createFormSchema';
 import { TASK_STATUSES } from '../../../domain/tasks';
-import { useStableSelector } from '../../../hooks/useRecords';
+import { useDeepSelector } from '../../../hooks/useDeepSelector';
 import { listAssigneeOptions } from '../services/taskAssignees';
 
 export const TASK_SCHEMA = createFormSchema('tasks', ['title', 'assigneeId', 'due']);
@@ -18,9 +18,9 @@ export const STATUS_OPTIONS = Object.entries(TASK_STATUSES).map(([id, { label }]
 }));
 
 function AssigneeField({ form, project }) {
-  const state = useStableSelector((currentState) => currentState);
   const assigneeId = useWatch({ control: form.control, name: 'assigneeId' });
-  const options = listAssigneeOptions(state, project, assigneeId).map((option) => ({
+  const members = useDeepSelector((state) => listAssigneeOptions(state, project, assigneeId));
+  const options = members.map((option) => ({
     ...option,
     leading: <Avatar name={option.label} />,
   }));

@@ -33,7 +33,7 @@ function TaskProgressText({ projectId }) {
 
 function TaskSheet({ project, task, onClose }) {
   const { canManage } = useProjectAccess(project);
-  if (!task) return <NewTaskSheet project={project} onClose={onClose} />;
+  if (!task) return canManage && <NewTaskSheet project={project} onClose={onClose} />;
   const Sheet = canManage ? EditTaskSheet : TaskDetailsSheet;
   return <Sheet project={project} task={task} onClose={onClose} />;
 }

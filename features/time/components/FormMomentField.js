@@ -27,7 +27,7 @@ export default function FormMomentField({ form, name, label, onDayShift }) {
           label={`${label} day`}
           date={new Date(time)}
           text={formatRelativeDate(toDateString(time))}
-          style={styles.half}
+          style={styles.day}
           onChange={changeDay}
         />
         <DateTimeField
@@ -35,7 +35,7 @@ export default function FormMomentField({ form, name, label, onDayShift }) {
           label={`${label} time`}
           date={new Date(time)}
           text={formatTime(time)}
-          style={styles.half}
+          style={styles.time}
           onChange={(clockTime) => field.onChange(setTimeOfDay(time, clockTime))}
         />
       </Row>
@@ -43,4 +43,4 @@ export default function FormMomentField({ form, name, label, onDayShift }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ day: { flex: 4 }, time: { flex: 3 } });

@@ -13,10 +13,8 @@ function MemberTotal({ memberId, durationMinutes, totalMinutes }) {
   const percent = Math.round((durationMinutes * 100) / Math.max(totalMinutes, 1));
   return (
     <View style={styles.member}>
-      <Row>
-        <Text numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
+      <Row wraps justify="space-between" style={styles.labels}>
+        <Text style={styles.name}>{name}</Text>
         <Text variant="chip" color="secondary" isTabular>
           {formatDuration(durationMinutes)}
         </Text>
@@ -49,5 +47,6 @@ export default function MemberTotals({ title, entries }) {
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.xs, gap: SPACING.md },
   member: { gap: SPACING.xs },
-  name: { flex: 1 },
+  labels: { rowGap: 0 },
+  name: { flexShrink: 1 },
 });

@@ -11,6 +11,9 @@ import { joinCaption } from '../../../utils/text';
 import { formatPeriod } from '../services/timeLog';
 import TimerClock from './TimerClock';
 
+// The limit leaves room for the name and the period at the largest text size.
+const DURATION_PROPS = { variant: 'chip', weight: 'semibold', maxFontSizeMultiplier: 1.4 };
+
 /** `durationMinutes` is the part of `entry` on the day that it is listed under. */
 function TimeEntryRow({ entry, durationMinutes, onEdit }) {
   const memberName = useMemberName(entry.ownerId);
@@ -24,9 +27,9 @@ function TimeEntryRow({ entry, durationMinutes, onEdit }) {
       trailing={
         <View style={styles.trailing}>
           {entry.end === null ? (
-            <TimerClock start={entry.start} variant="chip" weight="semibold" color="success" />
+            <TimerClock start={entry.start} color="success" {...DURATION_PROPS} />
           ) : (
-            <Text variant="chip" weight="semibold" isTabular>
+            <Text isTabular {...DURATION_PROPS}>
               {formatDuration(durationMinutes)}
             </Text>
           )}

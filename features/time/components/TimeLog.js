@@ -55,7 +55,7 @@ export default function TimeLog({ project }) {
           />
         }
       />
-      {sheet.isOpen && (
+      {canContribute && sheet.isOpen && (
         <TimeEntrySheet project={project} entry={sheet.record} onClose={sheet.close} />
       )}
     </ProjectSubscreen>
