@@ -1,6 +1,17 @@
 import { terminate } from 'firebase/firestore';
 
-const isAssertionFailure = (error) => /INTERNAL ASSERTION FAILED/.test(error.message);
+const isAssertionFailure = (error) => /INTERNAL ASSERTION FAILED/.test(error?.message);
+
+/**
+ * A failed instance's timers and streams keep throwing, and React Native ends the app on an uncaught
+ * error. This marks those errors non-fatal. `errorUtils` is React Native's global `ErrorUtils`.
+ */
+export function tolerateFirestoreAssertions(errorUtils) {
+  const handleError = errorUtils.getGlobalHandler();
+  errorUtils.setGlobalHandler((error, isFatal) =>
+    handleError(error, isFatal && !isAssertionFailure(error)),
+  );
+}
 
 /**
  * After an internal assertion, an SDK instance throws on every call and never settles its pending

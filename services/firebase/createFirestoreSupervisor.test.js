@@ -1,4 +1,7 @@
-import { createFirestoreSupervisor } from './createFirestoreSupervisor';
+import {
+  createFirestoreSupervisor,
+  tolerateFirestoreAssertions,
+} from './createFirestoreSupervisor';
 
 jest.mock('firebase/firestore', () => ({
   terminate: () => Promise.reject(new Error('INTERNAL ASSERTION FAILED: (ID: b815)')),
@@ -36,4 +39,18 @@ test('an ordinary error keeps the instance', async () => {
   await supervisor.replaceFailedInstance();
 
   expect(await getInstance(supervisor)).toBe('first instance');
+});
+
+test.each([
+  ['INTERNAL ASSERTION FAILED: Unexpected state', false],
+  ['undefined is not a function', true],
+])('the uncaught error "%s" is passed on with isFatal %s', (message, isFatal) => {
+  const defaultHandler = jest.fn();
+  const errorUtils = { getGlobalHandler: () => defaultHandler, setGlobalHandler: jest.fn() };
+  tolerateFirestoreAssertions(errorUtils);
+  const [[handleError]] = errorUtils.setGlobalHandler.mock.calls;
+
+  handleError(new Error(message), true);
+
+  expect(defaultHandler).toHaveBeenCalledWith(new Error(message), isFatal);
 });
