@@ -169,6 +169,7 @@ test('a collaborator, and a project that closes', async ({ app, sample, capture 
   });
   await firm.save();
   await expect(app.getControl('Start timer')).toBeHidden();
+  await app.getText(/^This project is closed/).scrollIntoViewIfNeeded();
   await capture('overview-closed');
   await app.press(/^Checklists/);
   await capture('overview-checklists-closed');

@@ -85,8 +85,8 @@ export default function ChecklistList({ project }) {
             title="No checklists"
             message={
               canManage
-                ? 'Start from a template for your trade, copy one from another job, or write your own.'
-                : 'Checks for this job appear here.'
+                ? 'Start from a template for your trade, copy one from another project, or write your own.'
+                : 'Checks for this project appear here.'
             }
           />
         }

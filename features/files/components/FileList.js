@@ -72,8 +72,8 @@ export default function FileList({ project }) {
             title="No files"
             message={
               canManage
-                ? 'Keep drawings and certificates with the job, up to 100 MB each.'
-                : 'Drawings and certificates for this job appear here.'
+                ? 'Keep drawings and certificates with the project, up to 100 MB each.'
+                : 'Drawings and certificates for this project appear here.'
             }
           />
         }

@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import Notice from '../../../components/Notice';
 import { SPACING } from '../../../constants/layout';
 import { useCommand } from '../../../hooks/useCommand';
-import { useMediaUri, useUploadState } from '../../../hooks/useMedia';
+import { useUploadState } from '../../../hooks/useMedia';
 import { retryFileUpload } from '../../files/services/fileCommands';
+import { useStoredImage } from '../../photos/hooks/useStoredImage';
 
 /** Explains an image that failed to upload, or that is not on this phone. */
 export default function FloorplanImageNotice({ floorplan }) {
-  const { storageKey, uploadState } = floorplan;
   const hasFailed = useUploadState(floorplan) === 'failed';
-  const { uri, isLoading } = useMediaUri(storageKey, uploadState);
+  const { problem } = useStoredImage(floorplan, 'drawing');
   const retry = useCommand(retryFileUpload);
   if (hasFailed) {
     return (
@@ -21,12 +21,7 @@ export default function FloorplanImageNotice({ floorplan }) {
       />
     );
   }
-  if (uri || isLoading) return null;
-  const message =
-    uploadState === 'uploaded'
-      ? 'The drawing isn’t on this phone yet. It downloads when you have signal.'
-      : 'The drawing will appear once the phone that added it has uploaded it.';
-  return <Notice icon="cloud-offline-outline" message={message} style={styles.notice} />;
+  return problem && <Notice icon="cloud-offline-outline" style={styles.notice} {...problem} />;
 }
 
 const styles = StyleSheet.create({ notice: { margin: SPACING.sm } });

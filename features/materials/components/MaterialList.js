@@ -64,7 +64,7 @@ export default function MaterialList({ project }) {
             message={
               canManage
                 ? 'List what the job needs, tick it off as you buy, and send the rest to your merchant.'
-                : 'What this job needs appears here.'
+                : 'What this project needs appears here.'
             }
           />
         }

@@ -21,7 +21,7 @@ export default function AssignSheet({ project, onClose }) {
 
   return (
     <PickerSheet
-      title="Who’s on this job?"
+      title="Who’s on this project?"
       options={colleagues.map(({ id, name, role }) => ({
         id,
         label: name,
@@ -40,7 +40,7 @@ export default function AssignSheet({ project, onClose }) {
         <EmptyState
           icon="people-outline"
           title="It’s just you so far"
-          message="Invite someone from the Team tab, then put them on this job."
+          message="Invite someone from the Team tab, then put them on this project."
           action={{ label: 'Go to Team', onPress: openTeamTab }}
         />
       )}

@@ -1,3 +1,4 @@
+import ClosedProjectNotice from '../../../components/ClosedProjectNotice';
 import ScrollContent from '../../../components/ScrollContent';
 import PhotoSection from '../../photos/components/PhotoSection';
 import TimerPanel from '../../time/components/TimerPanel';
@@ -8,6 +9,7 @@ import ParticipantSection from './ParticipantSection';
 export default function OverviewSegment({ project }) {
   return (
     <ScrollContent gap="xs">
+      <ClosedProjectNotice project={project} />
       <TimerPanel project={project} />
       <PhotoSection project={project} />
       <ParticipantSection project={project} />

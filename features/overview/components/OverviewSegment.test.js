@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import Text from '../../../components/Text';
 import { deleteRecord } from '../../../domain/records/changes';
 import { selectRecords } from '../../../domain/records/selectors';
 import { memberRoutes } from '../../../navigation/routes/overviewRoutes';
@@ -15,10 +16,13 @@ import OverviewSegment from './OverviewSegment';
 // Keeps the stack's transition timers inside act(). Gestures reach React in a microtask.
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
+const ContactStub = ({ route }) => <Text>Contact {route.params.contactId}</Text>;
+const ROUTES = { ...memberRoutes, Contact: ContactStub };
+
 /** Renders the overview of a project with one checklist item and `photoCount` photos by the owner. */
-async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
+async function renderOverview({ uid, stage, clientPhone = '0117 496 0142', photoCount = 0 } = {}) {
   const workspace = await createComponentWorkspace({ uid });
-  const project = await workspace.receiveProject({ stage, clientPhone: '0117 496 0142' });
+  const project = await workspace.receiveProject({ stage, clientPhone });
   const projectId = project.id;
   await workspace.store.loadProjects([projectId]);
   const { id } = await workspace.receive('checklists', {
@@ -39,7 +43,7 @@ async function renderOverview({ uid, stage, photoCount = 0 } = {}) {
     }),
   );
   await workspace.receiveRecords('photos', photos);
-  await renderWithWorkspace(<OverviewSegment project={project} />, workspace, memberRoutes);
+  await renderWithWorkspace(<OverviewSegment project={project} />, workspace, ROUTES);
   return {
     workspace,
     device: workspace.services.device,
@@ -59,6 +63,12 @@ test('the client can be texted', async () => {
   await pressControl('Client');
   await pressControl(/^Text/);
   expect(device.links.openUrl).toHaveBeenCalledWith('sms:01174960142');
+});
+
+test('the owner opens an unreachable client in the directory', async () => {
+  await renderOverview({ clientPhone: '' });
+  await pressControl(/No phone or email/);
+  expect(await screen.findByText('Contact client-1')).toBeOnTheScreen();
 });
 
 describe('with the camera denied', () => {
@@ -106,6 +116,19 @@ describe('photos', () => {
     );
 
     expect(screen.getByText('Wall 1')).toBeOnTheScreen();
+  });
+
+  test('Try again loads a photo whose download failed', async () => {
+    const { workspace } = await renderOverview({ photoCount: 1 });
+    const getUri = jest.spyOn(workspace.media, 'getUri').mockResolvedValue(null);
+    await pressControl('Photo: Wall 0');
+    await layOutPage('photo-pager');
+    await screen.findByText('Couldn’t load this photo.');
+
+    getUri.mockResolvedValue('file:///documents/0.jpg');
+    await pressControl('Try again');
+
+    expect(await screen.findByTestId('zoomable-view')).toBeOnTheScreen();
   });
 
   test('a caption is saved', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
@@ -15,16 +16,17 @@ import ContactSheet from './ContactSheet';
 
 const PREVIEW_COUNT = 3;
 
+const isReachable = ({ phone, email }) => Boolean(phone || email);
+
 function ParticipantRow({ person, onPress }) {
   const { startCall } = useContactActions();
-  const { kind, name, role, phone, email } = person;
-  const isReachable = Boolean(phone || email);
+  const { kind, name, role, phone } = person;
   return (
     <ListRow
       title={name}
-      subtitle={isReachable ? role : `${role} · No phone or email`}
+      subtitle={isReachable(person) ? role : `${role} · No phone or email`}
       leading={<Avatar name={name} tone={kind === 'client' ? 'orange' : undefined} />}
-      hasChevron={isReachable && !phone}
+      hasChevron={Boolean(onPress) && !phone}
       trailingControl={
         Boolean(phone) && (
           <IconButton
@@ -35,18 +37,26 @@ function ParticipantRow({ person, onPress }) {
           />
         )
       }
-      onPress={isReachable ? onPress : undefined}
+      onPress={onPress}
     />
   );
 }
 
 export default function ParticipantSection({ project }) {
-  const { canManage } = useProjectAccess(project);
+  const navigation = useNavigation();
+  const { isOwner, canManage } = useProjectAccess(project);
   const people = useDeepSelector((state) => selectParticipants(state, project));
   const [isExpanded, setIsExpanded] = useState(false);
   const [isAssigning, setIsAssigning] = useState(false);
   const contactSheet = useRecordSheet(people);
   const shownPeople = isExpanded ? people : people.slice(0, PREVIEW_COUNT);
+
+  /** The owner adds a missing phone or email in the directory. */
+  function getPressHandler(person) {
+    if (isReachable(person)) return () => contactSheet.openRecord(person);
+    return isOwner ? () => navigation.navigate('Contact', { contactId: person.id }) : undefined;
+  }
+
   return (
     <Section
       title="Participants"
@@ -61,11 +71,7 @@ export default function ParticipantSection({ project }) {
     >
       <Card>
         {shownPeople.map((person) => (
-          <ParticipantRow
-            key={person.id}
-            person={person}
-            onPress={() => contactSheet.openRecord(person)}
-          />
+          <ParticipantRow key={person.id} person={person} onPress={getPressHandler(person)} />
         ))}
         {shownPeople.length < people.length && (
           <TextButton label={`Show all ${people.length}`} onPress={() => setIsExpanded(true)} />

@@ -3,14 +3,16 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
+import TextButton from '../../../components/TextButton';
 import ZoomableView from '../../../components/ZoomableView';
 import { COLORS } from '../../../constants/colors';
 import { SPACING } from '../../../constants/layout';
 import { useMediaUri } from '../../../hooks/useMedia';
+import { useStoredImage } from '../hooks/useStoredImage';
 
 /** One zoomable photo. Its thumbnail shows until the full image is on the phone. */
 export default function PhotoPage({ photo, onScrollLockChange }) {
-  const image = useMediaUri(photo.storageKey, photo.uploadState);
+  const image = useStoredImage(photo, 'photo');
   const thumbnail = useMediaUri(photo.thumbnailKey, photo.uploadState);
   const uri = image.uri ?? thumbnail.uri;
   // Without the image's size, a zoomed photo could be panned wholly off the screen.
@@ -33,17 +35,16 @@ export default function PhotoPage({ photo, onScrollLockChange }) {
   }
   return (
     <View style={styles.placeholder}>
-      {image.isLoading ? (
-        <ActivityIndicator aria-label="Loading photo" color={COLORS.onNavy} />
-      ) : (
+      {image.problem ? (
         <>
           <Icon name="cloud-offline-outline" size={32} color="onNavyMuted" />
           <Text color="onNavyMuted" align="center">
-            {photo.uploadState === 'uploaded'
-              ? 'This photo downloads when you have signal.'
-              : 'This photo hasn’t been uploaded yet.'}
+            {image.problem.message}
           </Text>
+          {image.problem.action && <TextButton color="onNavyAccent" {...image.problem.action} />}
         </>
+      ) : (
+        <ActivityIndicator aria-label="Loading photo" color={COLORS.onNavy} />
       )}
     </View>
   );

@@ -76,7 +76,7 @@ export default function PhotoSection({ project }) {
         </TileRow>
       ) : (
         <Card isPadded>
-          <Text color="muted">No photos were taken on this job.</Text>
+          <Text color="muted">No photos were taken on this project.</Text>
         </Card>
       )}
       {sheet}

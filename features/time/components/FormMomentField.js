@@ -24,7 +24,7 @@ export default function FormMomentField({ form, name, label, onDayShift }) {
       <Row gap="md" align="flex-start">
         <DateTimeField
           mode="date"
-          label={`${label} day`}
+          label={`${label} date`}
           date={new Date(time)}
           text={formatRelativeDate(toDateString(time))}
           style={styles.day}

@@ -41,7 +41,7 @@ export default function TimeLog({ project }) {
         ListHeaderComponent={
           entries.length > 0 ? (
             <MemberTotals
-              title={isOwner ? 'Total on this job' : 'Your time on this job'}
+              title={isOwner ? 'Total on this project' : 'Your time on this project'}
               entries={entries}
             />
           ) : null

@@ -73,6 +73,16 @@ test('the bar stops a timer on a project that the user was taken off', async () 
   expect(listEntries()).toMatchObject([{ end: NOW }]);
 });
 
+test('a timer that was stopped at once can be discarded', async () => {
+  await receiveTimer(5000);
+  await renderWithWorkspace(<RunningTimerBar />, workspace);
+
+  await pressControl('Stop timer');
+  await pressControl('Discard');
+
+  expect(listEntries()).toEqual([]);
+});
+
 test('the earlier timer ends when one from another device arrives', async () => {
   await receiveTimer(2 * HOUR_MS);
   const otherProject = await workspace.receiveProject();
