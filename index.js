@@ -13,10 +13,12 @@ import {
   createFirebaseHandles,
   createPhonePersistence,
 } from './services/firebase/createFirebaseHandles';
+import { tolerateFirestoreAssertions } from './services/firebase/createFirestoreSupervisor';
 import { createHttpMediaStore } from './services/mediaServer/createHttpMediaStore';
 import { readReleaseSettings } from './services/readReleaseSettings';
 
 const settings = readReleaseSettings();
+tolerateFirestoreAssertions(global.ErrorUtils);
 const crashReporter = createCrashReporter(settings.bugsnagApiKey);
 
 const backend = createBackend(

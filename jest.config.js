@@ -73,7 +73,8 @@ function createPhoneProject(displayName, platform, testMatch, setupFiles = []) {
 }
 
 module.exports = {
-  testTimeout: 120000,
+  // With a cold cache, the first test of a file also pays for transforming React Native.
+  testTimeout: 300000,
   projects: [
     createNodeProject('unit', UNIT_TESTS),
     createPhoneProject('ios', 'ios', COMPONENT_TESTS),

@@ -27,6 +27,7 @@ export default function SegmentTabs({ segments, value, onChange }) {
           >
             <Text
               variant="action"
+              maxFontSizeMultiplier={1.2}
               weight={id === value ? 'semibold' : 'medium'}
               color={id === value ? 'title' : 'muted'}
             >

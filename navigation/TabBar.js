@@ -17,7 +17,7 @@ const TAB_ICONS = {
 export default function TabBar({ state, navigation, insets }) {
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(route.name);
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
   }
 
   return (

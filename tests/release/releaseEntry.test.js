@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { RELEASE_ENVIRONMENT } from '../support/releaseEnvironment';
 
@@ -17,13 +17,18 @@ jest.mock('firebase/auth', () => {
   return { ...nodeAuth, getReactNativePersistence: () => nodeAuth.inMemoryPersistence };
 });
 
+const LAUNCH_DURATION_MS = 1000;
+
 test('with only the required variables, the release entry opens Sign in with no provider button', async () => {
+  jest.useFakeTimers();
   Object.assign(process.env, RELEASE_ENVIRONMENT);
   require('../../index');
   const [Root] = registerRootComponent.mock.lastCall;
 
   render(<Root />);
 
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(LAUNCH_DURATION_MS));
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(screen.queryByText(/^Continue with/)).toBeNull();
 });
