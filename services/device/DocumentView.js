@@ -2,8 +2,10 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { COLORS } from '../../constants/colors';
 
-// Inline HTML has no origin, so the library's default list would refuse it.
+// The library requires this list for inline HTML.
 const ORIGIN_WHITELIST = ['*'];
+// A constant, because iOS warns whenever this prop's reference changes.
+const DATA_DETECTOR_TYPES = ['none'];
 
 /** Shows a printable HTML document, fitted to the width, with pinch to zoom. */
 export default function DocumentView({ html, label }) {
@@ -13,7 +15,7 @@ export default function DocumentView({ html, label }) {
       source={{ html }}
       originWhitelist={ORIGIN_WHITELIST}
       javaScriptEnabled={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       textZoom={100}
       style={styles.view}
     />

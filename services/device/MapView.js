@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMapView, { Marker } from 'react-native-maps';
 import { MARKER_ICONS } from './markerIcons';
 
 const CAMERA_ANIMATION_MS = 300;
+// On Android a padding change cancels a camera animation, so the padding is applied first.
+const CAMERA_DELAY_MS = 50;
 // The map fits both deltas, so a negligible latitude delta lets the longitude span set the zoom.
 const LATITUDE_DELTA = 0.00001;
 
@@ -58,21 +60,41 @@ export default function MapView({
 }) {
   const [initialRegion] = useState(() => toNativeRegion(targetRegion));
   const [map, setMap] = useState(null);
-  const [isReady, setIsReady] = useState(false);
+  // Android recreates the map, with its earlier camera, each time its screen is shown again.
+  const [readyCount, setReadyCount] = useState(0);
   const [hasLayout, setHasLayout] = useState(false);
+  const isTouchedSinceTarget = useRef(false);
+  const isReady = readyCount > 0;
 
-  // Android drops a camera move before the map is ready, and throws on one before layout.
   useEffect(() => {
-    if (isReady && hasLayout)
-      map?.animateToRegion(toNativeRegion(targetRegion), CAMERA_ANIMATION_MS);
-  }, [map, isReady, hasLayout, targetRegion]);
+    isTouchedSinceTarget.current = false;
+  }, [targetRegion]);
+
+  // A move is repeated after whatever can interrupt it, unless the user has taken over the camera.
+  useEffect(() => {
+    // Android drops a move before the map is ready, and throws on one before layout.
+    if (readyCount === 0 || !hasLayout || isTouchedSinceTarget.current) return undefined;
+    const timer = setTimeout(
+      () => map?.animateToRegion(toNativeRegion(targetRegion), CAMERA_ANIMATION_MS),
+      CAMERA_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [map, readyCount, hasLayout, targetRegion, topInset, bottomInset]);
+
+  function handleTouchStart() {
+    isTouchedSinceTarget.current = true;
+  }
 
   function handlePress({ nativeEvent }) {
     if (nativeEvent.action !== 'marker-press') onPress?.(toCoordinate(nativeEvent.coordinate));
   }
 
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={() => setHasLayout(true)}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={() => setHasLayout(true)}
+      onTouchStart={handleTouchStart}
+    >
       <NativeMapView
         ref={setMap}
         style={StyleSheet.absoluteFill}
@@ -88,7 +110,7 @@ export default function MapView({
         // Clustering derives the zoom from the longitude span, which rotation and pitch distort.
         rotateEnabled={false}
         pitchEnabled={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => setReadyCount((count) => count + 1)}
         onRegionChangeComplete={(nativeRegion) => onRegionChange?.(toRegion(nativeRegion))}
         onPress={handlePress}
         onLongPress={({ nativeEvent }) => onLongPress?.(toCoordinate(nativeEvent.coordinate))}

@@ -21,7 +21,22 @@ const MARKER = { id: 'job-1', lat: 51.46, lng: -2.6, icon: 'quoting', label: 'Re
 
 const emitEvent = (name, event) => fireEvent(screen.getByTestId('native-map'), name, event);
 
-beforeEach(() => mockAnimateToRegion.mockClear());
+/** Runs pending timers and returns the latitude of each camera move since the last call. */
+function takeCameraMoves() {
+  jest.runOnlyPendingTimers();
+  const latitudes = mockAnimateToRegion.mock.calls.map(([region]) => region.latitude);
+  mockAnimateToRegion.mockClear();
+  return latitudes;
+}
+
+function renderReadyMap() {
+  render(<MapView targetRegion={REGION} />);
+  emitEvent('layout');
+  emitEvent('mapReady');
+  takeCameraMoves();
+}
+
+beforeEach(() => jest.useFakeTimers());
 
 test('every stage and cluster size has an image', () => {
   const expectedNames = [
@@ -48,11 +63,45 @@ test('a region requested before the map is ready is applied once it is', () => {
   render(<MapView targetRegion={REGION} />);
   screen.rerender(<MapView targetRegion={{ ...REGION, lat: 10 }} />);
   emitEvent('layout');
-  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  expect(takeCameraMoves()).toEqual([]);
 
   emitEvent('mapReady');
 
-  expect(mockAnimateToRegion.mock.calls).toMatchObject([[{ latitude: 10 }, expect.any(Number)]]);
+  expect(takeCameraMoves()).toEqual([10]);
+});
+
+test('a move is repeated after a padding change, which cancels it on Android', () => {
+  renderReadyMap();
+
+  screen.rerender(<MapView targetRegion={REGION} bottomInset={270} />);
+
+  expect(takeCameraMoves()).toEqual([REGION.lat]);
+});
+
+test('a move is repeated when Android recreates the map', () => {
+  renderReadyMap();
+
+  emitEvent('mapReady');
+
+  expect(takeCameraMoves()).toEqual([REGION.lat]);
+});
+
+test('a move is not repeated after the user touches the map', () => {
+  renderReadyMap();
+  emitEvent('touchStart');
+
+  emitEvent('mapReady');
+
+  expect(takeCameraMoves()).toEqual([]);
+});
+
+test('a new region is applied after the user touches the map', () => {
+  renderReadyMap();
+  emitEvent('touchStart');
+
+  screen.rerender(<MapView targetRegion={{ ...REGION, lat: 10 }} />);
+
+  expect(takeCameraMoves()).toEqual([10]);
 });
 
 test('a press on a marker is not also a press on the map', () => {
