@@ -114,3 +114,13 @@ test('collaborator without jobs', async ({ app, capture }) => {
   await expect(app.getText('No jobs for you yet')).toBeVisible();
   await capture('map-collaborator-empty');
 });
+
+test('jobs at one site', async ({ app, capture }) => {
+  const firm = await createFirm();
+  firm.addProject();
+  firm.addProject({ title: LONG_TITLE, stage: 'planning' });
+  await firm.save();
+  await app.signIn(firm.owner);
+  await app.press('2 jobs');
+  await capture('map-site-jobs');
+});

@@ -29,7 +29,7 @@ export default function ProjectDashboard({ project, segmentId, onSegmentChange }
   );
   const segments = SEGMENTS.filter((segment) => isOwner || !segment.isOwnerOnly);
   const findSegment = (id) => segments.find((segment) => segment.id === id);
-  const { id, Component } = findSegment(segmentId) ?? findSegment(initialSegmentId);
+  const { id, Component } = findSegment(segmentId) ?? findSegment(initialSegmentId) ?? segments[0];
 
   const header = (
     <>

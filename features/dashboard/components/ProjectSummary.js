@@ -12,13 +12,16 @@ import { useSelector } from '../../../hooks/useRecords';
 import { joinCaption } from '../../../utils/text';
 import PermitWarningBadge from '../../permits/components/PermitWarningBadge';
 
+// The summary never scrolls away, so larger text would leave little room for the segment.
+const MAX_FONT_SCALE = 1.3;
+
 export default function ProjectSummary({ project }) {
   const { formatDate } = useFormatters();
   const stage = useSelector((state) => selectProjectStage(state, project));
   const percent = useSelector((state) => selectProjectProgress(state, project.id).percent);
   return (
     <View style={styles.summary}>
-      <Text variant="caption" numberOfLines={2}>
+      <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {joinCaption(
           project.address || 'Pinned on the map',
           project.dueDate && `Due ${formatDate(project.dueDate)}`,
@@ -30,7 +33,7 @@ export default function ProjectSummary({ project }) {
           <PermitWarningBadge project={project} />
           <SyncBadge collection="projects" id={project.id} />
         </Row>
-        <Text variant="chip" weight="semibold" isTabular>
+        <Text variant="chip" weight="semibold" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {percent}%
         </Text>
       </Row>

@@ -41,10 +41,12 @@ export default function JobCard({ job, onClose }) {
     <View style={styles.card}>
       <View style={styles.header}>
         <Row align="flex-start">
-          <Text variant="title" role="heading" numberOfLines={2} style={styles.fill}>
-            {project.title}
-          </Text>
-          <StageBadge stage={stage} />
+          <Row wraps justify="space-between" style={styles.heading}>
+            <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
+              {project.title}
+            </Text>
+            <StageBadge stage={stage} />
+          </Row>
           <IconButton
             icon="close"
             label="Close job card"
@@ -101,7 +103,8 @@ const styles = StyleSheet.create({
   },
   header: { gap: SPACING.xs },
   close: { margin: -10, marginLeft: -SPACING.sm },
-  fill: { flex: 1 },
+  heading: { flex: 1, rowGap: SPACING.xs },
+  title: { flexShrink: 1 },
   status: { minHeight: 24, rowGap: SPACING.xs },
   summary: { flexGrow: 1, flexShrink: 1 },
 });

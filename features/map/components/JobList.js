@@ -1,27 +1,20 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
+import VirtualList from '../../../components/VirtualList';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import { formatCount } from '../../../utils/text';
-import { sortJobs } from '../services/jobSearch';
 import JobRow from './JobRow';
 import NoJobs from './NoJobs';
 import SortButton from './SortButton';
 
 const getJobId = (job) => job.id;
-// FlashList's default would keep the previous first row in view after a new sort.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** The results of `search`, inside a MapSheet. */
 export default function JobList({ search, order, position, onOrderChange, onSelect }) {
   const scrollComponent = useBottomSheetScrollableCreator();
-  const jobs = useMemo(
-    () => sortJobs(search.jobs, order, position),
-    [search.jobs, order, position],
-  );
+  const { jobs } = search;
   return (
     <>
       {jobs.length > 0 && (
@@ -32,8 +25,8 @@ export default function JobList({ search, order, position, onOrderChange, onSele
           <SortButton order={order} onChange={onOrderChange} />
         </Row>
       )}
-      <FlashList
-        // A new key returns to the top. FlashList 2.0.2 also throws if a list shrinks mid-layout.
+      <VirtualList
+        // A new key returns to the top.
         key={`${search.filter}:${order}:${search.query}`}
         data={jobs}
         keyExtractor={getJobId}
@@ -42,9 +35,7 @@ export default function JobList({ search, order, position, onOrderChange, onSele
         )}
         renderScrollComponent={scrollComponent}
         ListEmptyComponent={<NoJobs search={search} />}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         contentContainerStyle={jobs.length > 0 ? styles.content : undefined}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
     </>

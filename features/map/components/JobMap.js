@@ -27,7 +27,7 @@ export default function JobMap() {
   const userPosition = useUserPosition();
   const { position } = userPosition;
   const [order, changeOrder] = useJobOrder(userPosition);
-  const state = useMapState({ hasMap });
+  const state = useMapState({ hasMap, order, position });
   const { search, selectedJob } = state;
   const layout = useMapLayout({
     hasCard: Boolean(selectedJob),
@@ -36,9 +36,16 @@ export default function JobMap() {
   const camera = useJobCamera({ search, selectedJob, position, aspectRatio: layout.aspectRatio });
 
   function startProject(coordinate) {
-    if (!checkProjectLimit()) return;
-    state.clearSearch();
-    navigation.navigate('ProjectForm', { coordinate });
+    function openForm() {
+      state.clearSearch();
+      navigation.navigate('ProjectForm', { coordinate });
+    }
+    if (checkProjectLimit(openForm)) openForm();
+  }
+
+  function selectFilter(filter) {
+    state.setFilter(filter);
+    if (filter === search.filter) camera.frameResults();
   }
 
   const buttonStyle = hasMap ? { bottom: layout.listHeight } : styles.buttonsOverList;
@@ -60,7 +67,7 @@ export default function JobMap() {
       <MapHeader
         search={search}
         onQueryChange={state.setQuery}
-        onFilterChange={state.setFilter}
+        onFilterChange={selectFilter}
         onSearchFocus={state.startSearch}
         onSearchSubmit={state.collapseList}
         onLayout={layout.onHeaderLayout}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { deleteRecord } from '../../../domain/records/changes';
 import { registerCleanup } from '../../../tests/support/cleanup';
 import { COLLABORATOR_ID } from '../../../tests/support/createLocalWorkspace';
 import { createTestDevice } from '../../../tests/support/device/createTestDevice';
@@ -85,6 +86,27 @@ test('a synced project does not move a map that the user has touched', async () 
   await act(() => receiveProject({ lat: 51.38, lng: -2.36 }));
 
   expect(getTargetRegion()).toBe(expectedRegion);
+});
+
+test('pressing the selected chip frames its jobs again', async () => {
+  await renderMap();
+  const expectedRegion = getTargetRegion();
+  await pressControl('Loft, Quoting');
+
+  await pressControl('Active 2', 'radio');
+
+  expect(getTargetRegion()).toEqual(expectedRegion);
+});
+
+test('deleting the selected job clears the search that found it', async () => {
+  const { store, receiveProject } = await renderMap({ projects: [KITCHEN] });
+  const project = await act(() => receiveProject(LOFT));
+  await fillField(SEARCH_LABEL, 'loft');
+  await pressControl('Loft, Quoting');
+
+  await act(() => store.commit({ label: 'Delete', changes: [deleteRecord('projects', project)] }));
+
+  expect(listPinLabels()).toEqual(['Kitchen rewire, Execution']);
 });
 
 test('the card’s Directions lead to the pin', async () => {

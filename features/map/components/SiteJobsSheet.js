@@ -14,7 +14,7 @@ export default function SiteJobsSheet({ jobs, onSelect, onClose }) {
   return (
     <Sheet title={`${formatCount(jobs.length, 'job')} at this site`} onClose={onClose}>
       <Card>
-        {sortJobs(jobs, 'newest').map((job) => (
+        {sortJobs(jobs, { order: 'newest' }).map((job) => (
           <ListRow
             key={job.id}
             title={job.project.title}

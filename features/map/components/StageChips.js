@@ -5,11 +5,11 @@ import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import { STAGE_IDS, STAGES } from '../../../domain/stages';
 
 export default function StageChips({ search, onChange }) {
-  const { filter, jobsByFilter, hasQuery } = search;
+  const { filter, countsByFilter, hasQuery } = search;
   const renderChip = (id, label) => (
     <Chip
       key={id}
-      label={`${label} ${jobsByFilter[id].length}`}
+      label={`${label} ${countsByFilter[id]}`}
       dotTone={STAGE_TONES[id]}
       isSelected={id === filter}
       isFloating
@@ -27,8 +27,8 @@ export default function StageChips({ search, onChange }) {
       contentContainerStyle={styles.chips}
     >
       {renderChip('all', hasQuery ? 'All' : 'Active')}
-      {STAGE_IDS.filter((stage) => stage === filter || jobsByFilter[stage].length > 0).map(
-        (stage) => renderChip(stage, STAGES[stage].label),
+      {STAGE_IDS.filter((stage) => stage === filter || countsByFilter[stage] > 0).map((stage) =>
+        renderChip(stage, STAGES[stage].label),
       )}
     </ScrollView>
   );

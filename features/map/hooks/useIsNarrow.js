@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../../hooks/useFontScale';
 
 const MIN_REGULAR_WIDTH = 360;
 
 /** True on a small phone, and where large text leaves as little room. */
 export function useIsNarrow() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / Math.max(1, fontScale) < MIN_REGULAR_WIDTH;
+  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
 }

@@ -1,14 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { createRegion, fitRegion, LNG_SPANS } from '../../../domain/mapRegions';
+import { useHasChanged } from './useHasChanged';
 import { useInitialRegion } from './useInitialRegion';
 import { useMapCamera } from './useMapCamera';
-
-/** True for one render pass after `value` changes, so state can follow it without an effect. */
-function useHasChanged(value) {
-  const [previousValue, setPreviousValue] = useState(undefined);
-  if (value !== previousValue) setPreviousValue(value);
-  return value !== previousValue;
-}
 
 /** A `useMapCamera` that frames the results of `search`, and centers on `selectedJob`. */
 export function useJobCamera({ search, selectedJob, position, aspectRatio }) {
@@ -37,5 +31,8 @@ export function useJobCamera({ search, selectedJob, position, aspectRatio }) {
   const zoomTo = (coordinates) =>
     camera.moveTo(fitRegion(coordinates, aspectRatio, LNG_SPANS.building));
 
-  return { ...camera, centerOn, zoomTo };
+  // A copy, because the map moves only to a new reference.
+  const frameResults = () => camera.moveTo({ ...automaticRegion });
+
+  return { ...camera, centerOn, zoomTo, frameResults };
 }

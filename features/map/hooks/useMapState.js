@@ -5,17 +5,18 @@ import { selectRecord } from '../../../domain/records/selectors';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useStableSelector } from '../../../hooks/useRecords';
 import { selectJob } from '../services/jobSelectors';
+import { useHasChanged } from './useHasChanged';
 import { useJobSearch } from './useJobSearch';
 
 const DEFAULT_CRITERIA = { query: '', filter: 'all' };
 
 /** What the user has searched for, selected and expanded. Android's Back undoes these in turn. */
-export function useMapState({ hasMap }) {
+export function useMapState({ hasMap, order, position }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
   const [isListExpanded, setIsListExpanded] = useState(false);
-  const search = useJobSearch(criteria);
+  const search = useJobSearch({ ...criteria, order, position });
 
   // The selection is a route parameter, so that the project form can return to the new job.
   const selectedId = useRoute().params?.projectId;
@@ -23,6 +24,10 @@ export function useMapState({ hasMap }) {
     const project = selectRecord(state, 'projects', selectedId);
     return project && selectJob(state, project);
   });
+
+  // The search that found a deleted job would otherwise stay, with no match.
+  const isSelectionDeleted = Boolean(selectedId) && !selectedJob;
+  if (useHasChanged(isSelectionDeleted) && isSelectionDeleted) setCriteria(DEFAULT_CRITERIA);
 
   function clearSelection() {
     if (selectedId) navigation.setParams({ projectId: undefined });

@@ -19,7 +19,7 @@ export default function NewProjectForm({ coordinate, onCreated }) {
       ? values
       : await locateAddress(workspace.services.geocoder, values.address);
     if (site.coordinate) {
-      onCreated(await createProject(workspace, { ...values, coordinate: site.coordinate }));
+      onCreated(await createProject(workspace, { ...values, ...site }));
     } else {
       form.setError('address', { message: site.message }, { shouldFocus: true });
     }

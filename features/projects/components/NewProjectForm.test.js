@@ -29,7 +29,9 @@ test('an address typed in full is located without choosing its suggestion', asyn
 
   await pressControl('Create project');
 
-  expect(listProjects()).toMatchObject([{ address: '14 Elm Road', lat: 51.4672, lng: -2.5931 }]);
+  expect(listProjects()).toMatchObject([
+    { address: '14 Elm Road, Bristol', lat: 51.4672, lng: -2.5931 },
+  ]);
 });
 
 test('a due date before the start date is an inline error', async () => {

@@ -73,7 +73,7 @@ export default function SiteField({ form }) {
         form={form}
         name="address"
         label="Site address"
-        placeholder="Number, street and town"
+        placeholder="Street and town"
         hint={getHint({ hasPin, address, isTyping: typedText !== '', isLookingUp })}
         kind="name"
         autoComplete="off"

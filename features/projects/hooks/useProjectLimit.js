@@ -3,19 +3,28 @@ import { selectCanActivateProject } from '../../../domain/plans';
 import { useWorkspace } from '../../../hooks/useSession';
 import UpgradeSheet from '../../plans/components/UpgradeSheet';
 
-/** `checkProjectLimit()` returns whether a project may be added, and opens `upgradeSheet` if not. */
+/**
+ * `checkProjectLimit(onUpgraded)` returns whether a project may be added. If not, it opens
+ * `upgradeSheet`, and a purchase there calls the optional `onUpgraded`.
+ */
 export function useProjectLimit() {
   const { store } = useWorkspace();
-  const [isUpgrading, setIsUpgrading] = useState(false);
+  const [upgradeRequest, setUpgradeRequest] = useState(null);
+  const closeSheet = () => setUpgradeRequest(null);
 
-  function checkProjectLimit() {
+  function checkProjectLimit(onUpgraded) {
     const isAllowed = selectCanActivateProject(store.getState());
-    setIsUpgrading(!isAllowed);
+    setUpgradeRequest(isAllowed ? null : { onUpgraded });
     return isAllowed;
   }
 
-  const upgradeSheet = isUpgrading && (
-    <UpgradeSheet reason="projects" onClose={() => setIsUpgrading(false)} />
+  function handleUpgrade() {
+    closeSheet();
+    upgradeRequest.onUpgraded?.();
+  }
+
+  const upgradeSheet = upgradeRequest && (
+    <UpgradeSheet reason="projects" onUpgraded={handleUpgrade} onClose={closeSheet} />
   );
   return { checkProjectLimit, upgradeSheet };
 }

@@ -8,8 +8,11 @@ function locate(address, settingValues = {}) {
   return locateAddress(createFakeGeocoder({ settings }), address);
 }
 
-test('a single match gives its coordinate', async () => {
-  expect(await locate('14 Elm Road')).toEqual({ coordinate: { lat: 51.4672, lng: -2.5931 } });
+test('a single match gives its whole address and its coordinate', async () => {
+  expect(await locate('14 elm')).toEqual({
+    address: '14 Elm Road, Bristol',
+    coordinate: { lat: 51.4672, lng: -2.5931 },
+  });
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { FREE_PLAN_LIMITS, selectCanActivateProject } from '../../../domain/plan
 import { createRecord, createRecordId, updateRecord } from '../../../domain/records/changes';
 import { selectRecord } from '../../../domain/records/selectors';
 import { UserError } from '../../../utils/UserError';
+import { requireOpenProject } from './requireOpenProject';
 
 /** The project's copy of the form's `client`, and the change that creates a new client. */
 function resolveClient(state, client) {
@@ -41,11 +42,7 @@ export async function createProject({ store }, { client, coordinate, ...fields }
 /** Saves the values of PROJECT_SCHEMA that the user changed. */
 export function updateProject({ store }, projectId, { client, coordinate, ...fields }) {
   return store.commit((state) => {
-    const project = selectRecord(state, 'projects', projectId);
-    if (!project) throw new UserError('This project has been deleted.');
-    if (project.stage === 'closed') {
-      throw new UserError('This project is closed. Reopen it to make changes.');
-    }
+    const project = requireOpenProject(state, projectId);
     const { clientFields, clientChanges } = resolveClient(state, client);
     return {
       label: `Edit project “${fields.title ?? project.title}”`,
