@@ -1,10 +1,12 @@
 import { createRecord } from './records/changes';
-import { selectSyncState, selectTable } from './records/selectors';
+import { selectRecords, selectSyncState, selectTable } from './records/selectors';
 
-// Q-0007, its revision Q-0007-2, and either followed by a device code: Q-0008KT, Q-0007-2KT.
+// Q-0007, its revision Q-0007-2, and either followed by a device code: Q-0008KTBR, Q-0007-2KTBR.
 const NUMBER_PATTERN = /^(Q-\d+[A-Z]*)(?:-(\d+)[A-Z]*)?$/;
 // No vowels, so that a code never spells a word or resembles a digit.
-const CODE_LETTERS = [...'BCDFGHJKLMNPQRSTVWXZ'];
+const CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ';
+// 160,000 codes.
+const CODE_LENGTH = 4;
 
 /** `root` is the number of the first version, whose `revision` is 1. */
 export function parseQuoteNumber(number) {
@@ -29,6 +31,11 @@ export function selectNextQuoteNumber(state) {
 export function selectNextRevisionNumber(state, number) {
   const { root, revision } = parseQuoteNumber(number);
   return `${root}-${selectHighestSuffix(state, `${root}-`, revision) + 1}`;
+}
+
+/** Whether any quote but `quoteId` has claimed a number. Claims cover unloaded projects too. */
+export function selectHasOtherQuotes(state, quoteId) {
+  return selectRecords(state, 'quoteNumbers').some((claim) => claim.quoteId !== quoteId);
 }
 
 /** 'confirmed' once the server holds the claim for `quote`, 'lost' if it is another's, else 'pending'. */
@@ -57,11 +64,11 @@ export function createClaimChange({ id, projectId, number }) {
   return createRecord('quoteNumbers', { id: number, projectId, quoteId: id });
 }
 
-/** A random two-letter code, avoiding those in the company's known numbers while any is free. */
+const pickCodeLetter = () => CODE_LETTERS[Math.floor(Math.random() * CODE_LETTERS.length)];
+
+/** A random code that none of the company's known numbers contains. */
 export function createDeviceCode(state) {
-  const usedCodes = new Set(listClaimedNumbers(state).map((number) => number.slice(-2)));
-  const codes = CODE_LETTERS.flatMap((first) => CODE_LETTERS.map((second) => first + second));
-  const freeCodes = codes.filter((code) => !usedCodes.has(code));
-  const candidates = freeCodes.length > 0 ? freeCodes : codes;
-  return candidates[Math.floor(Math.random() * candidates.length)];
+  const code = Array.from({ length: CODE_LENGTH }, pickCodeLetter).join('');
+  const isUsed = listClaimedNumbers(state).some((number) => number.includes(code));
+  return isUsed ? createDeviceCode(state) : code;
 }

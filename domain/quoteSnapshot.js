@@ -1,6 +1,11 @@
 import isDeepEqual from 'fast-deep-equal';
 import { pickFields } from '../utils/collections';
-import { DETAIL_FIELD_NAMES, LINE_FIELD_NAMES, selectDraftLines } from './quotes';
+import {
+  DETAIL_FIELD_NAMES,
+  LINE_FIELD_NAMES,
+  selectDraftLines,
+  TOTAL_FIELD_NAMES,
+} from './quotes';
 import { calculateQuoteTotals } from './quoteTotals';
 import { selectCompany, selectTable } from './records/selectors';
 
@@ -50,6 +55,13 @@ export function selectSnapshot(state, quote, issueDate) {
       issueDate,
     })
   );
+}
+
+/** The totals that the client received, or for a draft those of its lines. */
+export function selectQuoteTotals(state, quote) {
+  return quote.sentSnapshot
+    ? pickFields(quote.sentSnapshot, TOTAL_FIELD_NAMES)
+    : calculateQuoteTotals({ ...quote, lines: selectDraftLines(state, quote) });
 }
 
 /** Whether an offline device edited the draft, now `quote` and `lines`, while another sent it. */

@@ -26,6 +26,8 @@ export const DETAIL_FIELD_NAMES = [
   'showsSectionTotalsOnly',
 ];
 
+export const TOTAL_FIELD_NAMES = ['subtotal', 'tax', 'total'];
+
 export function getDefaultDetails({ currency, taxRatePct, defaultTerms }) {
   return {
     currency,

@@ -91,7 +91,7 @@ test('first use, long text and a late edit', async ({ app, capture }) => {
     unitPrice: 118.375,
   }));
   const longProject = firm.addProject({ title: 'Warehouse' });
-  addQuote(firm, longProject, { number: 'Q-0128KT-12', lines });
+  addQuote(firm, longProject, { number: 'Q-0128KTBR-12', lines });
   const editedProject = firm.addProject({ title: 'Garage' });
   const sentQuote = addQuote(firm, editedProject, {
     number: 'Q-0129',

@@ -14,6 +14,7 @@ import {
 } from '../../features/quotes/services/draftCommands';
 import * as lineCommands from '../../features/quotes/services/lineCommands';
 import { reconcileQuotes } from '../../features/quotes/services/reconcileQuotes';
+import { repairDraftTotals } from '../../features/quotes/services/repairDraftTotals';
 import * as statusCommands from '../../features/quotes/services/statusCommands';
 import { openSyncedWorkspace, waitUntilSynced } from '../support/emulatorClient';
 import { CABLE, createPrintingDevice, createQuoteDriver, LABOUR } from '../support/quoteFixtures';
@@ -97,8 +98,8 @@ test('two offline devices send the quote after Q-0007 under different, lasting n
   const devices = [await openOfflineDevice(projects[1]), await openOfflineDevice(projects[2])];
   const sentQuotes = [];
   for (const [index, device] of devices.entries()) {
-    // Fixed codes: two random ones would be equal once in 400 runs.
-    await device.workspace.storage.writeValue('quoteDeviceCode', ['KT', 'BR'][index]);
+    // Fixed codes: the test asserts on the whole numbers.
+    await device.workspace.storage.writeValue('quoteDeviceCode', ['KTKT', 'BRBR'][index]);
     await device.addLines([LABOUR]);
     sentQuotes.push(await device.send());
   }
@@ -107,8 +108,8 @@ test('two offline devices send the quote after Q-0007 under different, lasting n
     await reconcileQuotes(device.workspace);
   }
   const storedQuotes = await Promise.all(sentQuotes.map(readQuote));
-  expect(sentQuotes.map(({ number }) => number)).toEqual(['Q-0008KT', 'Q-0008BR']);
-  expect(storedQuotes.map(({ number }) => number)).toEqual(['Q-0008KT', 'Q-0008BR']);
+  expect(sentQuotes.map(({ number }) => number)).toEqual(['Q-0008KTKT', 'Q-0008BRBR']);
+  expect(storedQuotes.map(({ number }) => number)).toEqual(['Q-0008KTKT', 'Q-0008BRBR']);
 });
 
 test('the second of two offline drafts to arrive is renumbered', async () => {
@@ -132,6 +133,18 @@ test('returning to draft, editing and resending offline all sync', async () => {
   await device.send();
   await reconnectDevice(device);
   expect((await readQuote(quote)).sentSnapshot.total).toBe(156);
+});
+
+test('the stored total covers two offline edits of different lines', async () => {
+  const devices = [await openOfflineDevice(projects[0]), await openOfflineDevice(projects[0])];
+  for (const [index, { workspace, getLines }] of devices.entries()) {
+    await lineCommands.updateLine(workspace, getLines()[index], { qty: 10 });
+  }
+  for (const device of devices) await reconnectDevice(device);
+  const { workspace, getQuote } = devices[1];
+  await repairDraftTotals(workspace);
+  await waitUntilSynced(workspace);
+  expect(await readQuote(getQuote())).toMatchObject({ subtotal: 800, tax: 160, total: 960 });
 });
 
 describe('when one device sends while another edits the draft offline', () => {

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import ChipGroup from '../../../components/ChipGroup';
 import FormNumberField from '../../../components/forms/FormNumberField';
 import FormTextField from '../../../components/forms/FormTextField';
 import Row from '../../../components/Row';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useUser } from '../../../hooks/useRecords';
 
 const UNITS = {
@@ -21,16 +21,20 @@ const UNITS = {
 export default function UnitPriceFields({ form, currency, hasQuantity }) {
   const system = useUser()?.units ?? 'metric';
   const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
+  // With large text the price wraps onto its own row.
+  const fontScale = useFontScale();
+  const narrowStyle = { flexGrow: 2, flexBasis: 70 * fontScale };
+  const wideStyle = { flexGrow: 3, flexBasis: 120 * fontScale };
   return (
     <>
-      <Row align="flex-start">
+      <Row align="flex-start" wraps>
         {hasQuantity && (
           <FormNumberField
             form={form}
             name="qty"
             label="Quantity"
             nextName="unitPrice"
-            style={styles.narrow}
+            style={narrowStyle}
           />
         )}
         <FormTextField
@@ -40,14 +44,14 @@ export default function UnitPriceFields({ form, currency, hasQuantity }) {
           autoCapitalize="none"
           autoCorrect={false}
           nextName="unitPrice"
-          style={styles.narrow}
+          style={narrowStyle}
         />
         <FormNumberField
           form={form}
           name="unitPrice"
           label="Unit price"
           suffix={currency}
-          style={styles.wide}
+          style={wideStyle}
           onSubmitEditing={form.submit}
         />
       </Row>
@@ -60,5 +64,3 @@ export default function UnitPriceFields({ form, currency, hasQuantity }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ narrow: { flex: 2 }, wide: { flex: 3.4 } });

@@ -15,6 +15,7 @@ import { SPACING } from '../../../constants/layout';
 import { quantity } from '../../../domain/fields';
 import { parseNumberInput } from '../../../domain/numberInput';
 import { useBusyCommand } from '../../../hooks/useBusyCommand';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecords } from '../../../hooks/useRecords';
 import { formatCount } from '../../../utils/text';
@@ -26,6 +27,7 @@ import { addPriceBookItems } from '../services/lineCommands';
 export default function PriceBookPicker({ target, currency }) {
   const navigation = useNavigation();
   const { languageTag, formatNumber } = useFormatters();
+  const quantityWidth = 32 + 44 * useFontScale();
   const items = useRecords('priceBookItems');
   const [addItems, isBusy] = useBusyCommand(addPriceBookItems);
   const isAdded = useRef(false);
@@ -57,7 +59,7 @@ export default function PriceBookPicker({ target, currency }) {
         value={quantityTexts[id]}
         keyboardType="decimal-pad"
         selectTextOnFocus
-        style={styles.quantity}
+        style={[styles.quantity, { width: quantityWidth }]}
         boxStyle={!success && controlStyles.invalid}
         onChangeText={(text) => setQuantityText(id, text)}
         onBlur={() => success && reformatQuantity(id, qty)}
@@ -122,4 +124,4 @@ export default function PriceBookPicker({ target, currency }) {
   );
 }
 
-const styles = StyleSheet.create({ quantity: { width: 76, margin: SPACING.xs } });
+const styles = StyleSheet.create({ quantity: { margin: SPACING.xs } });

@@ -4,17 +4,18 @@ import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import { SPACING } from '../../../constants/layout';
 import { selectUnconvertedLines } from '../../../domain/quoteConversion';
+import { selectHasOtherQuotes } from '../../../domain/quoteNumbers';
 import { useStableSelector } from '../../../hooks/useRecords';
 import QuoteVersions from './QuoteVersions';
 
-function listDraftLinks({ quote, lines, usesPriceBook }, actions, onReorder) {
+function listDraftLinks({ quote, lines, usesPriceBook }, actions, { canCopy, onReorder }) {
   return [
     usesPriceBook && {
       title: 'Add from price book',
       icon: 'pricetags-outline',
       onPress: actions.openPriceBook,
     },
-    lines.length === 0 && {
+    canCopy && {
       title: 'Copy an earlier quote',
       icon: 'copy-outline',
       onPress: () => actions.openSheet({ name: 'copy' }),
@@ -30,8 +31,8 @@ function listDraftLinks({ quote, lines, usesPriceBook }, actions, onReorder) {
   ];
 }
 
-// Each status lists what its footer does not already offer.
-function listSentLinks({ quote, status }, actions, hasUnconvertedLines) {
+// Each status lists what its footer and its notice do not already offer.
+function listSentLinks({ quote, status, details, currentDate }, actions, hasUnconvertedLines) {
   const isUnanswered = quote.status === 'sent';
   return [
     hasUnconvertedLines && {
@@ -45,12 +46,13 @@ function listSentLinks({ quote, status }, actions, hasUnconvertedLines) {
       onPress: actions.openPreview,
     },
     isUnanswered && { title: 'Revise this quote', icon: 'create-outline', onPress: actions.revise },
-    status === 'sent' && {
-      title: 'Return to draft',
-      subtitle: 'Only if your client never got it',
-      icon: 'arrow-undo-outline',
-      onPress: actions.returnToDraft,
-    },
+    status === 'sent' &&
+      details.issueDate !== currentDate && {
+        title: 'Return to draft',
+        subtitle: 'Only if your client never got it',
+        icon: 'arrow-undo-outline',
+        onPress: actions.returnToDraft,
+      },
     !isUnanswered && {
       title: `Not ${status} after all`,
       icon: 'arrow-undo-outline',
@@ -61,13 +63,16 @@ function listSentLinks({ quote, status }, actions, hasUnconvertedLines) {
 
 /** The secondary actions and the list of versions, under the lines. */
 export default function QuoteLinks({ view, actions, onReorder }) {
-  const { quote, quotes, status, canManage } = view;
+  const { quote, quotes, lines, status, canManage } = view;
+  const canCopy = useStableSelector(
+    (state) => lines.length === 0 && selectHasOtherQuotes(state, quote?.id),
+  );
   const hasUnconvertedLines = useStableSelector(
     (state) => status === 'accepted' && selectUnconvertedLines(state, quote).length > 0,
   );
   const links =
     status === 'draft'
-      ? listDraftLinks(view, actions, onReorder)
+      ? listDraftLinks(view, actions, { canCopy, onReorder })
       : listSentLinks(view, actions, hasUnconvertedLines);
   return (
     <View>

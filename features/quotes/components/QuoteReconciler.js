@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useCommand } from '../../../hooks/useCommand';
 import { useStableSelector } from '../../../hooks/useRecords';
 import { useToast } from '../../../hooks/useToast';
+import { useDraftTotalsRepair } from '../hooks/useDraftTotalsRepair';
 import { reconcileQuotes, selectNextRepair } from '../services/reconcileQuotes';
 
 /** Repairs quotes after a conflict between the owner's devices, and says when a number changed. */
@@ -9,6 +10,7 @@ export default function QuoteReconciler() {
   const needsRepair = useStableSelector((state) => selectNextRepair(state) !== null);
   const reconcile = useCommand(reconcileQuotes);
   const showToast = useToast();
+  useDraftTotalsRepair();
 
   useEffect(() => {
     if (!needsRepair) return;

@@ -55,6 +55,13 @@ test('Undo brings back a deleted line', async () => {
   expectTotal('£156.00');
 });
 
+test('the company’s first quote offers no earlier quote to copy', async () => {
+  const { workspace, project } = await createLocalQuote({ lines: [], device: createTestDevice() });
+  await renderWithWorkspace(<QuoteSegment project={project} />, workspace, ownerRoutes);
+  expect(screen.getByText('Add from price book')).toBeOnTheScreen();
+  expect(screen.queryByText('Copy an earlier quote')).not.toBeOnTheScreen();
+});
+
 test('a new tax rate changes the total', async () => {
   await renderQuote();
   await pressControl('Validity, tax and terms');

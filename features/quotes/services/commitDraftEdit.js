@@ -21,7 +21,8 @@ import {
 import { selectCompany } from '../../../domain/records/selectors';
 import { pickFields } from '../../../utils/collections';
 import { UserError } from '../../../utils/UserError';
-import { requireOpenProject, requireQuote } from './preconditions';
+import { requireOpenProject } from '../../projects/services/requireOpenProject';
+import { requireQuote } from './requireQuote';
 
 // Far below the size at which a JavaScript number loses the minor unit.
 const MAX_TOTAL = 1e12;

@@ -3,6 +3,7 @@ import {
   selectClaimState,
   selectReplacementNumber,
 } from '../../../domain/quoteNumbers';
+import { TOTAL_FIELD_NAMES } from '../../../domain/quotes';
 import { updateRecord } from '../../../domain/records/changes';
 import { listLiveRecords, selectLoadedTables } from '../../../domain/records/selectors';
 import { pickFields, sortItems } from '../../../utils/collections';
@@ -24,7 +25,7 @@ function planRestoration(quote) {
   if (!quote.sentSnapshot) return null;
   const fields = {
     deleted: false,
-    ...pickFields(quote.sentSnapshot, ['subtotal', 'tax', 'total']),
+    ...pickFields(quote.sentSnapshot, TOTAL_FIELD_NAMES),
   };
   if (Object.keys(fields).every((name) => quote[name] === fields[name])) return null;
   return {

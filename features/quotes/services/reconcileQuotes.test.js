@@ -40,7 +40,7 @@ test('a sent quote keeps its number when its first claim is lost', async () => {
 test('a draft sent before it is renumbered does not use the lost number', async () => {
   const { workspace, send } = await createLocalQuote();
   await receiveOtherClaim(workspace, 'Q-0001');
-  expect((await send()).number).toMatch(/^Q-0002[A-Z]{2}$/);
+  expect((await send()).number).toMatch(/^Q-0002[A-Z]{4}$/);
 });
 
 test('a sent quote survives a late deletion of its draft', async () => {

@@ -3,14 +3,16 @@ import {
   createDeviceCode,
   selectIssuedNumber,
 } from '../../../domain/quoteNumbers';
+import { TOTAL_FIELD_NAMES } from '../../../domain/quotes';
 import { selectSnapshot } from '../../../domain/quoteSnapshot';
 import { updateRecord } from '../../../domain/records/changes';
 import { pickFields } from '../../../utils/collections';
 import { getCurrentDate } from '../../../utils/dates';
 import { UserError } from '../../../utils/UserError';
 import { shareDocument } from '../../documents/services/documentCommands';
+import { requireOpenProject } from '../../projects/services/requireOpenProject';
 import { createQuoteDocument } from './createQuoteDocument';
-import { requireOpenProject, requireQuote } from './preconditions';
+import { requireQuote } from './requireQuote';
 import { returnQuoteToDraft } from './statusCommands';
 
 const DEVICE_CODE_KEY = 'quoteDeviceCode';
@@ -43,7 +45,7 @@ async function issueQuote(workspace, reference) {
       status: 'sent',
       sentAt: Date.now(),
       sentSnapshot,
-      ...pickFields(sentSnapshot, ['subtotal', 'tax', 'total']),
+      ...pickFields(sentSnapshot, TOTAL_FIELD_NAMES),
     };
     const nextQuote = { ...quote, ...fields };
     return {

@@ -24,15 +24,23 @@ test('shares a PDF named after the quote and the client', async () => {
 
 test('an unconfirmed number gets the device code', async () => {
   const { send } = await createLocalQuote();
-  expect((await send()).number).toMatch(/^Q-0001[A-Z]{2}$/);
+  expect((await send()).number).toMatch(/^Q-0001[A-Z]{4}$/);
 });
 
 test('a device uses one code for every quote', async () => {
   const { workspace, send } = await createLocalQuote();
-  const deviceCode = (await send()).number.slice(-2);
+  const deviceCode = (await send()).number.replace('Q-0001', '');
   const other = createQuoteDriver(workspace, await workspace.receiveProject());
   await other.addLines([LABOUR]);
   expect((await other.send()).number).toBe(`Q-0002${deviceCode}`);
+});
+
+test('a device does not choose a code that another device has used', async () => {
+  const { workspace, send } = await createLocalQuote();
+  await workspace.receive('quoteNumbers', { id: 'Q-0001BBBB', projectId: 'p', quoteId: 'q' });
+  const random = jest.spyOn(Math, 'random');
+  for (let index = 0; index < 4; index += 1) random.mockReturnValueOnce(0);
+  expect((await send()).number).not.toBe('Q-0001BBBB');
 });
 
 test('a quote returned to draft is sent again under the same number', async () => {

@@ -2,7 +2,8 @@ import { selectProjectStage } from '../../../domain/projectProgress';
 import { createConversionChanges } from '../../../domain/quoteConversion';
 import { selectQuotes } from '../../../domain/quotes';
 import { updateRecord } from '../../../domain/records/changes';
-import { requireOpenProject, requireQuote } from './preconditions';
+import { requireOpenProject } from '../../projects/services/requireOpenProject';
+import { requireQuote } from './requireQuote';
 
 const ISSUED_STATUSES = ['sent', 'accepted', 'declined'];
 
@@ -55,6 +56,7 @@ export function returnQuoteToDraft({ store }, reference) {
 /** Turns the accepted quote's lines of `kinds` into tasks and materials. */
 export function convertQuoteLines({ store }, reference, kinds) {
   return store.commit((state) => {
+    requireOpenProject(state, reference.projectId);
     const quote = requireQuote(state, reference, ['accepted']);
     return {
       label: `Plan the work in ${quote.number}`,
