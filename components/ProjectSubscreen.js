@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { PAGE_MARGIN, SPACING } from '../constants/layout';
+import ClosedProjectNotice from './ClosedProjectNotice';
 import Footer from './Footer';
-import Notice from './Notice';
+
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
 import Text from './Text';
@@ -18,13 +19,7 @@ export default function ProjectSubscreen({ project, title, footer, children }) {
   );
   return (
     <Screen header={header}>
-      {project.stage === 'closed' && (
-        <Notice
-          icon="lock-closed-outline"
-          message="This project is closed, so this is read-only."
-          style={styles.notice}
-        />
-      )}
+      <ClosedProjectNotice project={project} style={styles.notice} />
       {children}
       {footer && <Footer>{footer}</Footer>}
     </Screen>

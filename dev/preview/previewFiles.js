@@ -36,6 +36,11 @@ export const previewFiles = {
     await Promise.all(requests.map((request) => cache.delete(request)));
   },
 
+  async removeTemporaryFiles() {
+    previewFileNames.forEach((name, uri) => URL.revokeObjectURL(uri));
+    previewFileNames.clear();
+  },
+
   async readBase64(uri) {
     const reader = new FileReader();
     reader.readAsDataURL(await readBlob(uri));

@@ -9,8 +9,9 @@ function createTargetFile(baseDirectory, path) {
   return file;
 }
 
+const getTemporaryDirectory = () => new Directory(Paths.cache, 'temporary');
 const createTemporaryFile = (name) =>
-  createTargetFile(new Directory(Paths.cache, createRecordId()), name);
+  createTargetFile(new Directory(getTemporaryDirectory(), createRecordId()), name);
 
 export const files = {
   async importFile(sourceUri, path) {
@@ -36,6 +37,11 @@ export const files = {
 
   async removeDirectory(path) {
     const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  },
+
+  async removeTemporaryFiles() {
+    const directory = getTemporaryDirectory();
     if (directory.exists) directory.delete();
   },
 

@@ -11,6 +11,7 @@ import {
 import { COLLECTIONS } from '../../domain/collections';
 import { createFirestoreSupervisor } from './createFirestoreSupervisor';
 import { listenToQuery } from './listenToQuery';
+import { readPage } from './readPage';
 import { toRecord } from './toRecord';
 
 function addWrite(batch, reference, { collection: collectionName, record }) {
@@ -73,6 +74,7 @@ export function createRemote(initialFirestore, createFirestore) {
     listen,
     setNetworkEnabled,
     commitBatch: (batch) => run((firestore) => commitBatch(firestore, batch)),
+    readPage: (syncQuery, position) => run((firestore) => readPage(firestore, syncQuery, position)),
     readRecord: (path) => run((firestore) => readRecord(firestore, path)),
   };
 }

@@ -1,26 +1,9 @@
-import {
-  collection,
-  doc,
-  onSnapshot,
-  orderBy,
-  query,
-  startAfter,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
+import { doc, onSnapshot } from 'firebase/firestore';
+import { createFirestoreQuery } from './createFirestoreQuery';
 import { toRecord } from './toRecord';
 
 // Without it, the server's confirmation of an unchanged result is never delivered.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
-
-function createFirestoreQuery(firestore, { path, filters, changedAfter }) {
-  const constraints = filters.map((filter) => where(...filter));
-  // Unlike where('>'), a bound matches a pending server timestamp. The SDK then flags the document
-  // until the listener has caught up, and never passes off a write's reply as the listener's.
-  if (changedAfter)
-    constraints.push(orderBy('serverUpdatedAt'), startAfter(Timestamp.fromMillis(changedAfter)));
-  return query(collection(firestore, path), ...constraints);
-}
 
 /**
  * Listens to a query of services/sync/queries.js. `onNext` receives `{ records, listIds,

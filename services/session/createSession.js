@@ -96,6 +96,8 @@ export function createSession(services) {
     const { workspace } = state.getState();
     await enqueue(() => closeAccount({ hasExpired: false }));
     await backend.auth.signOut();
+    // Exports and PDFs that were shared must not outlast the user who made them.
+    await services.device.files.removeTemporaryFiles().catch(crashReporter.reportError);
     if (erasesLocalData)
       await Promise.all([workspace.storage.removeAll(), workspace.media.removeAllFiles()]);
   }

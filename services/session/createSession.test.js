@@ -153,3 +153,12 @@ test('erasing local data removes every value of the user', async () => {
 
   expect([...services.asyncStorage.values.keys()]).toEqual([]);
 });
+
+test('signing out removes the files that were made for sharing', async () => {
+  const { files } = services.device;
+  const uri = await files.writeTemporaryFile('export.zip', 'records');
+
+  await session.signOut();
+
+  expect(files.contents.has(uri)).toBe(false);
+});

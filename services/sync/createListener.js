@@ -1,8 +1,6 @@
 import { getBackoffDelay } from '../../utils/getBackoffDelay';
 import { applySnapshot } from './applySnapshot';
-
-// Covers commits whose server timestamps are visible out of order.
-const CURSOR_OVERLAP_MS = 5000;
+import { downloadInPages, getResumeTime } from './downloadInPages';
 
 /**
  * Keeps one query subscribed and saves what it delivers, resubscribing with backoff after an error.
@@ -15,7 +13,7 @@ export function createListener({ query, store, remote, onStatusChange, onError }
 
   function stop() {
     clearTimeout(retryTimer);
-    subscription?.unsubscribe();
+    subscription?.unsubscribe?.();
     subscription = null;
   }
 
@@ -31,6 +29,21 @@ export function createListener({ query, store, remote, onStatusChange, onError }
   function subscribe() {
     const getCursor = (key) => store.getCursors()[key] ?? 0;
     const cursor = query.cursorKeys ? Math.min(...query.cursorKeys.map(getCursor)) : null;
+    if (query.isPaged && cursor === 0) startDownload();
+    else startListening(cursor);
+  }
+
+  function startDownload() {
+    const current = {};
+    const isCurrent = () => subscription === current;
+    subscription = current;
+    downloadInPages({ query, store, remote, isCurrent }).then(
+      () => isCurrent() && subscribe(),
+      (error) => handleFailure(current, error),
+    );
+  }
+
+  function startListening(cursor) {
     const current = { newestTime: cursor, savedTime: cursor, saving: Promise.resolve() };
     const isCurrent = () => subscription === current;
 
@@ -60,7 +73,7 @@ export function createListener({ query, store, remote, onStatusChange, onError }
 
     subscription = current;
     current.unsubscribe = remote.listen(
-      { ...query, changedAfter: cursor ? cursor - CURSOR_OVERLAP_MS : null },
+      { ...query, changedAfter: getResumeTime(cursor) },
       (snapshot) => {
         // In order, and never past a failed save: a later cursor would skip its records.
         current.saving = current.saving

@@ -188,6 +188,7 @@ describe('receiving', () => {
   });
 
   test('a snapshot with pending writes does not advance the cursor', async () => {
+    const initialCursor = phone.app.store.getCursors().tasks;
     putTask('Remote');
     const records = [[...server.documents.values()].at(-1)];
 
@@ -195,7 +196,7 @@ describe('receiving', () => {
     await advanceTime(0, 1);
 
     expect(listTitles()).toEqual(['Remote']);
-    expect(phone.app.store.getCursors().tasks).toBeUndefined();
+    expect(phone.app.store.getCursors().tasks).toBe(initialCursor);
   });
 
   test('records that did not fit on a full disk arrive once there is room', async () => {

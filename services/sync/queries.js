@@ -6,6 +6,7 @@ import { memoizeByReference } from '../../utils/memoizeByReference';
 
 // A query is data: `{ collection, path, filters, cursorKeys }`. With `cursorKeys` it asks only for
 // documents changed since the oldest of those cursors; without, for the complete result.
+// `isPaged` marks a query of a whole collection, whose first download goes in pages.
 
 // Rules may read 10 documents for one query: the company, the member and 8 projects.
 export const PROJECTS_PER_QUERY = 8;
@@ -32,7 +33,10 @@ function listCompanyQueries({ uid, companyId, isOwner, projectIds }) {
   );
   if (isOwner) {
     const collections = listCompanyCollections(({ readers }) => readers !== 'members');
-    return [...memberQueries, ...collections.map((collection) => createQuery(collection))];
+    return [
+      ...memberQueries,
+      ...collections.map((collection) => createQuery(collection, { isPaged: true })),
+    ];
   }
 
   const childCollections = listCompanyCollections(

@@ -9,6 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 // Jest loads Firebase's Node build, which lacks the phone's persistence.

@@ -13,6 +13,10 @@ export function createTestFiles(contents = new Map()) {
     return uri;
   }
 
+  const removeUnder = async (prefix) =>
+    [...contents.keys()]
+      .filter((uri) => uri.startsWith(prefix))
+      .forEach((uri) => contents.delete(uri));
   const importFile = async (sourceUri, path) =>
     void contents.set(toUri(path), readContent(sourceUri));
 
@@ -22,10 +26,8 @@ export function createTestFiles(contents = new Map()) {
     download: importFile,
     getUri: async (path) => (contents.has(toUri(path)) ? toUri(path) : null),
     remove: async (path) => void contents.delete(toUri(path)),
-    removeDirectory: async (path) =>
-      [...contents.keys()]
-        .filter((uri) => uri.startsWith(toUri(`${path}/`)))
-        .forEach((uri) => contents.delete(uri)),
+    removeDirectory: (path) => removeUnder(toUri(`${path}/`)),
+    removeTemporaryFiles: () => removeUnder('file:///cache/'),
     readBase64: async (uri) => readContent(uri).toString('base64'),
     writeTemporaryFile,
     copyToTemporaryFile: async (uri, name) => writeTemporaryFile(name, readContent(uri)),

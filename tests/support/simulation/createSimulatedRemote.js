@@ -1,4 +1,8 @@
+import { sortItems } from '../../../utils/collections';
 import { createFirestoreError } from './createSimulatedServer';
+
+// Small, so that every schedule crosses page boundaries.
+const PAGE_SIZE = 3;
 
 function matchesQuery({ path, isDocument, filters, changedAfter }, documentPath, record) {
   if (isDocument) return documentPath === path;
@@ -87,6 +91,24 @@ export function createSimulatedRemote(server, network) {
         pendingCommits.add(commit);
         sendCommit(commit);
       }),
+
+    async readPage(query, position) {
+      if (!isOnline()) throw createFirestoreError('unavailable');
+      const getPosition = ({ serverUpdatedAt, id }) =>
+        `${String(serverUpdatedAt).padStart(16, '0')}/${id}`;
+      const matches = [...server.documents]
+        .filter(
+          ([path, record]) =>
+            matchesQuery(query, path, record) && getPosition(record) > (position ?? ''),
+        )
+        .map(([, record]) => record);
+      const records = copyValue(sortItems(matches, getPosition).slice(0, PAGE_SIZE));
+      await new Promise((resolve) => setTimeout(resolve, network.getDelay()));
+      return {
+        records,
+        nextPosition: records.length === PAGE_SIZE ? getPosition(records.at(-1)) : null,
+      };
+    },
 
     async readRecord(path) {
       if (!isOnline()) throw createFirestoreError('unavailable');
