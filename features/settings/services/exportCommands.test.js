@@ -62,9 +62,9 @@ test('times are ISO 8601 and notes stay text', async () => {
   ]);
 });
 
-test('a table larger than one chunk keeps every row', async () => {
+test('a table larger than the compressor’s 96 KB buffer keeps every row', async () => {
   const workspace = await createSharingWorkspace();
-  const names = Array.from({ length: 450 }, (_, index) => `Client ${index}`);
+  const names = Array.from({ length: 1200 }, (_, index) => `Client ${index}`);
   await workspace.receiveRecords(
     'participants',
     names.map((name) => buildServerRecord('participants', { kind: 'client', name })),

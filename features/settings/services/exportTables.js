@@ -1,17 +1,15 @@
 import { COLLECTIONS } from '../../../domain/collections';
 import { selectMemberName } from '../../../domain/members';
 import { selectProjectStage } from '../../../domain/projectProgress';
-import {
-  listLiveRecords,
-  selectIsOwner,
-  selectLoadedTables,
-  selectRecord,
-} from '../../../domain/records/selectors';
+import { listLiveRecords, selectIsOwner, selectRecord } from '../../../domain/records/selectors';
 import { selectStatus } from '../../../domain/statusUpdates';
 import { countMinutes } from '../../../domain/timeEntries';
 
 // Bookkeeping that other files already reflect.
 const OMITTED_COLLECTIONS = ['memberProfiles', 'quoteNumbers', 'reports'];
+export const EXPORTED_COLLECTIONS = Object.keys(COLLECTIONS).filter(
+  (name) => !OMITTED_COLLECTIONS.includes(name),
+);
 const OMITTED_FIELDS = ['deleted', 'deletedAt', 'searchText'];
 const TIME_FIELD_PATTERN = /At$|^start$|^end$/;
 
@@ -32,10 +30,9 @@ const COMPUTED_COLUMNS = {
   },
 };
 
-function formatValue(fieldName, value) {
+function formatValue(value, isTime) {
   if (value === null || value === undefined) return '';
-  if (typeof value === 'number' && TIME_FIELD_PATTERN.test(fieldName))
-    return value > 0 ? new Date(value).toISOString() : '';
+  if (typeof value === 'number' && isTime) return value > 0 ? new Date(value).toISOString() : '';
   if (Array.isArray(value)) return value.join('; ');
   return typeof value === 'object' ? JSON.stringify(value) : value;
 }
@@ -45,8 +42,10 @@ function createColumns(collection) {
   const { fields, ownerField, isProjectChild, isServerWritten } = COLLECTIONS[collection];
   const fieldNames = ['id', ...Object.keys(fields), ...(isServerWritten ? [] : ['createdAt'])];
   const columns = {};
-  for (const name of fieldNames.filter((fieldName) => !OMITTED_FIELDS.includes(fieldName)))
-    columns[name] = (state, record) => formatValue(name, record[name]);
+  for (const name of fieldNames.filter((fieldName) => !OMITTED_FIELDS.includes(fieldName))) {
+    const isTime = TIME_FIELD_PATTERN.test(name);
+    columns[name] = (state, record) => formatValue(record[name], isTime);
+  }
   if (!isServerWritten)
     columns.createdBy = (state, record) => selectMemberName(state, record[ownerField]);
   if (isProjectChild)
@@ -54,26 +53,19 @@ function createColumns(collection) {
   return { ...columns, ...COMPUTED_COLUMNS[collection] };
 }
 
-function selectExportedRecords(state, collection) {
-  const records = selectLoadedTables(state, collection).flatMap(listLiveRecords);
+export function listExportedRecords(state, collection, table) {
+  const records = listLiveRecords(table);
   if (selectIsOwner(state)) return records;
   // The company's projects and clients are not a collaborator's to take away.
   return records.filter((record) => record[COLLECTIONS[collection].ownerField] === state.uid);
 }
 
-/** `[{ name, headers, records, toRow(record) }]`, one for each record type that has records. */
-export function selectExportTables(state) {
-  return Object.keys(COLLECTIONS)
-    .filter((name) => !OMITTED_COLLECTIONS.includes(name))
-    .map((name) => {
-      const columns = createColumns(name);
-      const getters = Object.values(columns);
-      return {
-        name,
-        headers: Object.keys(columns),
-        records: selectExportedRecords(state, name),
-        toRow: (record) => getters.map((getValue) => getValue(state, record) ?? ''),
-      };
-    })
-    .filter((table) => table.records.length > 0);
+/** `{ headers, toRow(record) }` for one collection's file. */
+export function createRowFormat(state, collection) {
+  const columns = createColumns(collection);
+  const getters = Object.values(columns);
+  return {
+    headers: Object.keys(columns),
+    toRow: (record) => getters.map((getValue) => getValue(state, record) ?? ''),
+  };
 }
