@@ -3,6 +3,7 @@ import { listLiveRecords, selectRecords, selectTable } from '../../../domain/rec
 import { isProjectActive } from '../../../domain/stages';
 import { groupItems, sortItems } from '../../../utils/collections';
 import { memoizeByReference } from '../../../utils/memoizeByReference';
+import { memoizeSelector } from '../../../utils/memoizeSelector';
 import { createSearchMatcher, normalizeText } from '../../../utils/text';
 
 // A contact is `{ id, kind, name, phone, email, participant, member }`. A client, or a team contact
@@ -35,8 +36,11 @@ function createMemberContact(state, member, participant) {
   });
 }
 
+const selectContactTables = (state) =>
+  ['participants', 'members', 'memberProfiles'].map((name) => selectTable(state, name));
+
 /** Every client and team member, by name. */
-export const selectContacts = memoizeByReference((state) => {
+export const selectContacts = memoizeSelector(selectContactTables, (state) => {
   const members = selectCurrentMembers(state);
   const memberIds = new Set(members.map((member) => member.id));
   const participantsByMemberId = new Map();

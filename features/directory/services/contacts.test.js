@@ -104,3 +104,12 @@ test('editing a client leaves another client’s project alone', async () => {
 
   expect(selectRecord(getState(), 'projects', project.id)).toEqual(project);
 });
+
+test('a change to a project does not rebuild the directory', async () => {
+  const { workspace, getState } = await setUp();
+  const contacts = selectContacts(getState());
+
+  await workspace.receiveProject();
+
+  expect(selectContacts(getState())).toBe(contacts);
+});

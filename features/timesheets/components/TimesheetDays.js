@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
-import Text from '../../../components/Text';
 import { formatDuration } from '../../../domain/timeEntries';
 import { useFormatters } from '../../../hooks/useFormatters';
+import RowDuration from './RowDuration';
 
 export default function TimesheetDays({ timesheet }) {
   const navigation = useNavigation();
@@ -23,11 +23,7 @@ export default function TimesheetDays({ timesheet }) {
               key={projectId}
               title={title}
               subtitle={notes}
-              trailing={
-                <Text variant="chip" weight="semibold" isTabular>
-                  {formatDuration(durationMinutes)}
-                </Text>
-              }
+              trailing={<RowDuration minutes={durationMinutes} />}
               hasChevron
               onPress={() => navigation.navigate('Project', { projectId, segment: 'overview' })}
             />

@@ -2,9 +2,8 @@ import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
-import Text from '../../../components/Text';
-import { formatDuration } from '../../../domain/timeEntries';
 import { formatCount, joinCaption } from '../../../utils/text';
+import RowDuration from './RowDuration';
 
 function describeWeek({ days, hasRunningTimer }) {
   const dayCount = days.filter((day) => day.durationMinutes > 0).length;
@@ -25,11 +24,7 @@ export default function TimesheetPeople({ timesheets, onSelect }) {
             subtitle={describeWeek(timesheet)}
             leading={<Avatar name={timesheet.name} />}
             trailing={
-              timesheet.durationMinutes > 0 && (
-                <Text variant="chip" weight="semibold" isTabular>
-                  {formatDuration(timesheet.durationMinutes)}
-                </Text>
-              )
+              timesheet.durationMinutes > 0 && <RowDuration minutes={timesheet.durationMinutes} />
             }
             hasChevron
             onPress={() => onSelect(timesheet.memberId)}

@@ -21,7 +21,9 @@ export default function TimesheetWeek({ weekStart, memberId, onWeekChange }) {
     (timesheet) => !memberId || timesheet.memberId === memberId,
   );
   const hasHours = sumMinutes(timesheets) > 0;
-  const openPerson = (id) => navigation.push('Timesheets', { memberId: id, weekStart });
+  // Unlike navigate, push would open a second screen on a double tap.
+  const openPerson = (id) =>
+    navigation.isFocused() && navigation.push('Timesheets', { memberId: id, weekStart });
   return (
     <>
       <ScrollContent gap="sm">

@@ -47,7 +47,7 @@ export default function WeekChart({ label, timesheets }) {
       <Text variant="chip" weight="regular" color="onNavyMuted">
         {label}
       </Text>
-      <Text variant="display" color="onNavy" isTabular>
+      <Text variant="display" color="onNavy" isTabular maxFontSizeMultiplier={1.3}>
         {formatDuration(sumMinutes(days))}
       </Text>
       <Row align="flex-end" style={styles.days}>

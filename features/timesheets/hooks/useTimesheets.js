@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useStableSelector } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
-import { memoizeByReference } from '../../../utils/memoizeByReference';
-import { getWeekStart, selectTimesheets } from '../services/timesheetSelectors';
+import { createTimesheetsSelector, getWeekStart } from '../services/timesheetSelectors';
 
 export function useCurrentWeekStart() {
   return getWeekStart(useCurrentDate(), useServices().device.locale.firstWeekday);
@@ -11,9 +10,6 @@ export function useCurrentWeekStart() {
 
 /** The week's timesheets, from the projects that are loaded. */
 export function useTimesheets(weekStart) {
-  const selector = useMemo(
-    () => memoizeByReference((state) => selectTimesheets(state, weekStart)),
-    [weekStart],
-  );
+  const selector = useMemo(() => createTimesheetsSelector(weekStart), [weekStart]);
   return useStableSelector(selector);
 }

@@ -3,10 +3,12 @@ import {
   listLiveRecords,
   selectLoadedTables,
   selectRecord,
+  selectTable,
 } from '../../../domain/records/selectors';
 import { splitEntryByDay } from '../../../domain/timeEntries';
 import { groupItems, sortItems } from '../../../utils/collections';
 import { addDaysToDate, parseDateString } from '../../../utils/dates';
+import { memoizeSelector } from '../../../utils/memoizeSelector';
 import { normalizeText } from '../../../utils/text';
 
 export const WEEK_DAY_COUNT = 7;
@@ -76,4 +78,14 @@ export function selectTimesheets(state, weekStart) {
     summarizeWeek(state, { memberId, dates, entries: entriesByMemberId.get(memberId) ?? [] }),
   );
   return sortItems(timesheets, (timesheet) => normalizeText(timesheet.name));
+}
+
+const selectTimesheetTables = (state) => [
+  ...['projects', 'members', 'memberProfiles'].map((name) => selectTable(state, name)),
+  ...selectLoadedTables(state, 'timeEntries'),
+];
+
+/** `selectTimesheets` for one week. The Team tab stays subscribed, so other saves must skip it. */
+export function createTimesheetsSelector(weekStart) {
+  return memoizeSelector(selectTimesheetTables, (state) => selectTimesheets(state, weekStart));
 }

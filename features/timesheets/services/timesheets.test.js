@@ -1,7 +1,7 @@
 import { COLLABORATOR_ID } from '../../../tests/support/createLocalWorkspace';
 import { createSharingWorkspace } from '../../../tests/support/createSharingWorkspace';
 import { loadProjectsClosedSince, shareTimesheets } from './timesheetCommands';
-import { getWeekStart, selectTimesheets } from './timesheetSelectors';
+import { createTimesheetsSelector, getWeekStart, selectTimesheets } from './timesheetSelectors';
 
 const WEEK_START = '2026-03-02';
 
@@ -83,6 +83,18 @@ test('a project closed during the week is counted once loaded', async () => {
   await loadProjectsClosedSince(workspace, WEEK_START);
 
   expect(getTimesheet().durationMinutes).toBe(60);
+});
+
+test('a subscribed selector sees a new entry', async () => {
+  const { workspace, addEntry } = await setUp();
+  const selectWeek = createTimesheetsSelector(WEEK_START);
+  selectWeek(workspace.store.getState());
+
+  await addEntry('2026-03-03T08:00', '2026-03-03T09:00');
+
+  expect(selectWeek(workspace.store.getState())).toContainEqual(
+    expect.objectContaining({ memberId: COLLABORATOR_ID, durationMinutes: 60 }),
+  );
 });
 
 test('the shared CSV has a row per person, day and project, with notes kept as text', async () => {
