@@ -93,7 +93,7 @@ export default function ContactDetails({ contact }) {
         <EditContactSheet contact={contact} onDeleted={leaveScreen} onClose={closeSheet} />
       )}
       {openSheet === 'assign' && <AssignProjectsSheet contact={contact} onClose={closeSheet} />}
-      {openSheet === 'invite' && <InviteSheet initialEmail={contact.email} onClose={closeSheet} />}
+      {openSheet === 'invite' && <InviteSheet contact={contact} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -13,23 +13,25 @@ import UpgradeSheet from '../../plans/components/UpgradeSheet';
 import { inviteSchema } from '../services/inviteSchema';
 import { inviteCollaborator } from '../services/teamCommands';
 
-function InviteFormSheet({ initialEmail, onClose }) {
+function InviteFormSheet({ contact, onClose }) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const showToast = useToast();
   const form = useSchemaForm({
     schema: inviteSchema,
-    defaultValues: { email: initialEmail },
+    defaultValues: { email: contact?.email ?? '' },
     onSubmit: async ({ email }) => {
       if (workspace.sync.status.getState().isOffline)
         throw new UserError('Nothing was sent. Try again when you have a connection.');
-      const { inviteId, isDelivered } = await inviteCollaborator(workspace, email);
+      const { inviteId, isDelivered } = await inviteCollaborator(workspace, email, {
+        participantId: contact?.participant?.id,
+      });
       const openInvite = () => navigation.navigate('Contact', { contactId: inviteId });
       onClose();
       showToast({
         message: isDelivered ? 'Invite sent' : 'The invite email couldn’t be delivered.',
         isError: !isDelivered,
-        action: { label: 'View', onPress: openInvite },
+        action: contact ? undefined : { label: 'View', onPress: openInvite },
       });
     },
   });
@@ -59,11 +61,11 @@ function InviteFormSheet({ initialEmail, onClose }) {
   );
 }
 
-/** The invite form, or the upgrade sheet when the free plan's place is taken. */
-export default function InviteSheet({ initialEmail = '', onClose }) {
+/** The invite form, or the upgrade sheet at the free limit. `contact` is an optional team contact. */
+export default function InviteSheet({ contact, onClose }) {
   const { store } = useWorkspace();
-  // Read once: the invite being sent takes the place before the form closes.
+  // Read once: the invite being sent counts toward the limit before the form closes.
   const [canInvite] = useState(() => selectCanInviteCollaborator(store.getState()));
   if (!canInvite) return <UpgradeSheet reason="collaborators" onClose={onClose} />;
-  return <InviteFormSheet initialEmail={initialEmail} onClose={onClose} />;
+  return <InviteFormSheet contact={contact} onClose={onClose} />;
 }

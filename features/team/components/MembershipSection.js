@@ -33,14 +33,14 @@ export default function MembershipSection() {
         <RemoveMemberSheet
           memberId={uid}
           title={`Leave ${company.name}?`}
-          message="Their jobs leave this phone, and you’d need a new invite to come back. Your logged hours and photos stay with them."
+          message="The company’s projects leave this phone, and you’d need a new invite to come back. Your logged hours and photos stay with it."
           confirmLabel="Leave company"
           onClose={() => setIsLeaving(false)}
         >
           {waitingCount > 0 && (
             <Notice
               kind="warning"
-              message={`${formatCount(waitingCount, 'change')} still to sync won’t reach them if you leave now.`}
+              message={`${formatCount(waitingCount, 'change')} still to sync won’t reach the company if you leave now.`}
             />
           )}
         </RemoveMemberSheet>
