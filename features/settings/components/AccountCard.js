@@ -4,9 +4,9 @@ import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import LinkRow from '../../../components/LinkRow';
 import ListRow from '../../../components/ListRow';
+import { hasProPlan } from '../../../domain/plans';
 import { useCompany, useIsOwner, useUser } from '../../../hooks/useRecords';
 import { useSessionState } from '../../../hooks/useSession';
-import PlanBadge from '../../plans/components/PlanBadge';
 import { useSignInMethods } from '../hooks/useSignInMethods';
 import NameSheet from './NameSheet';
 import PasswordSheet from './PasswordSheet';
@@ -43,7 +43,7 @@ export default function AccountCard() {
           <LinkRow
             icon="card-outline"
             title="Subscription"
-            trailing={<PlanBadge company={company} />}
+            subtitle={hasProPlan(company) ? 'Setout Pro' : 'Free plan'}
             onPress={() => navigation.navigate('Subscription')}
           />
         )}
