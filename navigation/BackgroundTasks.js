@@ -1,3 +1,4 @@
+import SetupLogoReconciler from '../features/company/components/SetupLogoReconciler';
 import PhotoRecovery from '../features/photos/components/PhotoRecovery';
 import PlanReconciler from '../features/plans/components/PlanReconciler';
 import QuoteReconciler from '../features/quotes/components/QuoteReconciler';
@@ -15,6 +16,7 @@ export default function BackgroundTasks() {
       <TimerWatcher />
       {isOwner && <QuoteReconciler />}
       {isOwner && <PlanReconciler />}
+      {isOwner && <SetupLogoReconciler />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import AccountLoading from '../features/accounts/components/AccountLoading';
-import CompanySetup from '../features/company/components/CompanySetup';
 import InvitationGate from '../features/invitations/components/InvitationGate';
 import { useUser } from '../hooks/useRecords';
 import { useSyncStatus } from '../hooks/useSyncStatus';
@@ -9,9 +8,5 @@ export default function OnboardingScreen() {
   const hasConfirmedUser = useSyncStatus((status) => status.hasConfirmedUser);
   // Only the server can say that a user has no company. An empty cache cannot.
   if (!hasConfirmedUser || user?.companyId) return <AccountLoading />;
-  return (
-    <InvitationGate>
-      <CompanySetup />
-    </InvitationGate>
-  );
+  return <InvitationGate />;
 }

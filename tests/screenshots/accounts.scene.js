@@ -1,3 +1,4 @@
+import { createAccount } from '../../dev/seed/emulatorAdmin';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { createRecordId } from '../../domain/records/changes';
 import { expect, test } from '../support/browser/fixtures';
@@ -32,6 +33,8 @@ test('sign-up and company setup', async ({ app, capture }) => {
   await app.press('Electrical', 'checkbox');
   await app.fill('Tax rate', '20');
   await capture('account-company-setup');
+  await app.getControl('Delete account').scrollIntoViewIfNeeded();
+  await capture('account-company-setup-end');
 
   await app.press(/^Country/);
   await capture('account-country-picker');
@@ -40,4 +43,53 @@ test('sign-up and company setup', async ({ app, capture }) => {
   await app.press('Create company');
   await expect(app.getControl('Map', 'tab')).toBeVisible();
   await capture('account-first-launch');
+});
+
+test('waiting for the account', async ({ app, page, capture }) => {
+  const account = await createAccount({ isVerified: false });
+  const lookup = new Promise((resolve) => page.route('**/acceptInvite', resolve, { times: 1 }));
+  await app.signIn(account);
+  const heldRoute = await lookup;
+  await capture('account-loading');
+
+  await page.route('**/acceptInvite', (route) => route.abort());
+  await heldRoute.abort();
+  await expect(app.getText(/Couldn’t check for an invitation/)).toBeVisible();
+  await capture('invitation-lookup-failed');
+});
+
+test('a first sign-in with no signal', async ({ app, capture }) => {
+  const account = await createAccount();
+  await app.open();
+  await app.fill('Email', account.email);
+  await app.fill('Password', TEST_PASSWORD);
+  await app.setDevSettings({ isOffline: true });
+  await app.press('Sign in');
+  await expect(app.getControl('Retry')).toBeVisible();
+  await capture('account-loading-offline');
+});
+
+test('company details, then recovery from unreadable storage', async ({
+  app,
+  page,
+  sample,
+  capture,
+}) => {
+  await app.signIn(sample.firm.owner);
+  await app.openTab('Team');
+  await app.press(/^Ashby Electrical/);
+  await capture('account-company-details');
+  await app.getText('Added to each new quote.').scrollIntoViewIfNeeded();
+  await capture('account-company-details-end');
+
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('Storage is unreadable');
+    };
+    // The dev crash reporter logs, and Expo's error overlay would cover the screen.
+    Object.defineProperty(console, 'error', { get: () => console.debug, set: () => undefined });
+  });
+  await app.open();
+  await expect(app.getControl('Reopen Setout')).toBeVisible();
+  await capture('account-recovery');
 });

@@ -9,7 +9,7 @@ import AccountScreen from './AccountScreen';
 function selectProblem({ isStorageFull, isOffline }) {
   if (isStorageFull) return 'This phone is out of storage. Free up some space, then retry.';
   if (isOffline)
-    return 'Setout needs a connection the first time you sign in on a phone. After that it works with no signal.';
+    return 'Setout needs a connection to finish setting up this phone. After that it works with no signal.';
   return null;
 }
 

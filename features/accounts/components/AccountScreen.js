@@ -8,9 +8,10 @@ import BlueprintBackdrop from './BlueprintBackdrop';
 
 const TALL_SCREEN_HEIGHT = 800;
 
-/** The branded frame of the screens that come before the map. */
-export default function AccountScreen({ title, subtitle, children }) {
-  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+/** The branded frame of the screens that come before the map. `isCompact` suits a long form. */
+export default function AccountScreen({ title, subtitle, isCompact = false, children }) {
+  const { height } = useWindowDimensions();
+  const isTall = !isCompact && height >= TALL_SCREEN_HEIGHT;
   return (
     <Screen
       background="card"

@@ -24,12 +24,13 @@ const SCHEMA = createFormSchema('companies', FIELD_NAMES).extend({ logo: z.any()
 
 export default function CompanyDetailsForm({ onSaved }) {
   const workspace = useWorkspace();
-  const company = useCompany();
+  // The screen renders while it closes, which is after a deleted company has gone.
+  const company = useCompany() ?? {};
   const form = useSchemaForm({
     schema: SCHEMA,
     defaultValues: {
       ...pickFields(company, FIELD_NAMES),
-      logo: company?.logoKey ? { key: company.logoKey } : null,
+      logo: company.logoKey ? { key: company.logoKey } : null,
     },
     onSubmit: async (values, changedValues) => {
       await updateCompany(workspace, changedValues);
@@ -40,6 +41,7 @@ export default function CompanyDetailsForm({ onSaved }) {
     <FormScreen form={form} title="Company details">
       <LogoField form={form} />
       <CompanyFields form={form} />
+      <Text variant="caption">Quotes you’ve already made keep their currency and tax rate.</Text>
       <Text variant="section" role="heading">
         On your quotes
       </Text>

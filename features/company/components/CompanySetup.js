@@ -9,6 +9,7 @@ import { getRegionDefaults } from '../../../domain/regions';
 import { useUser } from '../../../hooks/useRecords';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useSession';
+import AccountLoading from '../../accounts/components/AccountLoading';
 import AccountScreen from '../../accounts/components/AccountScreen';
 import DeleteAccountButton from '../../settings/components/DeleteAccountButton';
 import SignOutButton from '../../syncStatus/components/SignOutButton';
@@ -22,11 +23,13 @@ const SCHEMA = createFormSchema('companies', COMPANY_FIELD_NAMES).extend({
   logo: z.any(),
 });
 
-export default function CompanySetup() {
+/** `children` appear under the submit button. */
+export default function CompanySetup({ children }) {
   const workspace = useWorkspace();
   const { backend, device } = workspace.services;
   const user = useUser();
   const [ownerName] = useState(() => user?.name ?? backend.auth.getDisplayName());
+  const [isCreated, setIsCreated] = useState(false);
   const form = useSchemaForm({
     schema: SCHEMA,
     defaultValues: {
@@ -37,10 +40,14 @@ export default function CompanySetup() {
       logo: null,
       ...getRegionDefaults(device.locale),
     },
-    onSubmit: (values) => createCompany(workspace, values),
+    onSubmit: async (values) => {
+      await createCompany(workspace, values);
+      setIsCreated(true);
+    },
   });
+  if (isCreated) return <AccountLoading />;
   return (
-    <AccountScreen title="Your company" subtitle="You can change any of this later.">
+    <AccountScreen title="Your company" subtitle="You can change any of this later." isCompact>
       <UnsyncedNotice />
       {!ownerName && (
         <FormTextField
@@ -56,6 +63,7 @@ export default function CompanySetup() {
       <LogoField form={form} />
       <OfflineNotice message="This step needs a connection." />
       <SubmitButton form={form} label="Create company" variant="primary" />
+      {children}
       <SignOutButton />
       <DeleteAccountButton />
     </AccountScreen>

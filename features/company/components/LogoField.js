@@ -7,7 +7,7 @@ import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import MediaImage from '../../../components/MediaImage';
 import { RADII } from '../../../constants/layout';
-import { useCommand } from '../../../hooks/useCommand';
+import { useBusyCommand } from '../../../hooks/useBusyCommand';
 import { pickLogo } from '../services/companyCommands';
 
 function LogoPreview({ logo }) {
@@ -27,7 +27,7 @@ function LogoPreview({ logo }) {
 /** The form's `logo` is `{ key }` when saved, `{ uri }` when just picked, or null. */
 export default function LogoField({ form }) {
   const { value: logo, onChange } = useController({ control: form.control, name: 'logo' }).field;
-  const pick = useCommand(pickLogo);
+  const [pick] = useBusyCommand(pickLogo);
 
   async function chooseLogo() {
     const { value: uri } = await pick();

@@ -1,9 +1,11 @@
 import { createMediaKey } from '../../../domain/mediaKeys';
 import { updateRecord } from '../../../domain/records/changes';
 import { selectCompany } from '../../../domain/records/selectors';
-import { waitForState } from '../../../utils/waitForState';
 
 const LOGO_MAX_SIZE = 600;
+
+// Inside the user's media directory, which deleting the account erases.
+const getSetupLogoPath = (uid) => `media/${uid}/setup-logo.png`;
 
 /** Resolves to the URI of the resized logo, or null when the user cancels. */
 export async function pickLogo({ services }) {
@@ -26,9 +28,24 @@ export function updateCompany({ store, media }, { logo, ...fields }) {
   return media.commitWithFiles({ label: 'Update company details', changes }, mediaFiles);
 }
 
-export async function createCompany(workspace, { logo, ...fields }) {
-  const { backend, device } = workspace.services;
+/**
+ * A media key needs the company's id, so `logo` stays on disk for `applySetupLogo`. That survives a
+ * lost response, or a restart before the company reaches this phone.
+ */
+export async function createCompany({ uid, services }, { logo, ...fields }) {
+  const { backend, device } = services;
+  if (logo) await device.files.importFile(logo.uri, getSetupLogoPath(uid));
+  else await device.files.remove(getSetupLogoPath(uid));
   await backend.callFunction('createCompany', { ...fields, units: device.locale.units });
-  await waitForState(workspace.store, selectCompany);
-  if (logo) await updateCompany(workspace, { logo });
+}
+
+/** Gives the company the logo that `createCompany` stored, unless it already has one. */
+export async function applySetupLogo(workspace) {
+  const { files } = workspace.services.device;
+  const path = getSetupLogoPath(workspace.uid);
+  const uri = await files.getUri(path);
+  if (!uri) return;
+  if (!selectCompany(workspace.store.getState()).logoKey)
+    await updateCompany(workspace, { logo: { uri } });
+  await files.remove(path);
 }

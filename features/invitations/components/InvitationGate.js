@@ -3,8 +3,11 @@ import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import TextButton from '../../../components/TextButton';
 import { useUser } from '../../../hooks/useRecords';
+import AccountLink from '../../accounts/components/AccountLink';
 import AccountLoading from '../../accounts/components/AccountLoading';
+import CompanySetup from '../../company/components/CompanySetup';
 import DeleteAccountSheet from '../../settings/components/DeleteAccountSheet';
+import { useInvitationCheck } from '../hooks/useInvitationCheck';
 import { useInvitations } from '../hooks/useInvitations';
 import DepartureStep from './DepartureStep';
 import GateScreen from './GateScreen';
@@ -38,22 +41,46 @@ function LookupFailureStep({ invitations, onSkip }) {
   );
 }
 
-/** Shows `children`, Company setup, only when the user has no invitation or departure to see first. */
-export default function InvitationGate({ children }) {
+/** Shows Company setup only when the user has no invitation or departure to see first. */
+export default function InvitationGate() {
   const departureReason = useUser()?.departureReason;
   const invitations = useInvitations();
   const [isSkipped, setIsSkipped] = useState(false);
+  const [isAccepted, setIsAccepted] = useState(false);
   const skip = () => setIsSkipped(true);
+  const checkForInvitation = useInvitationCheck(invitations, {
+    onFound: () => setIsSkipped(false),
+  });
   const { data } = invitations;
 
+  const companySetup = (
+    <CompanySetup>
+      <AccountLink
+        prompt="Joining a crew?"
+        label={invitations.isFetching ? 'Checking…' : 'Check for an invitation'}
+        onPress={checkForInvitation}
+      />
+    </CompanySetup>
+  );
   if (departureReason === 'deletingAccount') return <UnfinishedDeletionStep />;
-  if (isSkipped) return children;
+  if (isAccepted) return <AccountLoading />;
+  if (isSkipped) return companySetup;
   if (data?.needsVerification)
     return <VerifyEmailStep onVerified={invitations.refetch} onSkip={skip} />;
-  if (data?.invites.length > 0) return <InvitationStep invites={data.invites} onSkip={skip} />;
+  if (data?.invites.length > 0)
+    return (
+      <InvitationStep invites={data.invites} onAccepted={() => setIsAccepted(true)} onSkip={skip} />
+    );
   if (departureReason)
-    return <DepartureStep reason={departureReason} invitations={invitations} onSkip={skip} />;
-  if (data) return children;
+    return (
+      <DepartureStep
+        reason={departureReason}
+        isChecking={invitations.isFetching}
+        onCheck={checkForInvitation}
+        onSkip={skip}
+      />
+    );
+  if (data) return companySetup;
   return invitations.isError ? (
     <LookupFailureStep invitations={invitations} onSkip={skip} />
   ) : (

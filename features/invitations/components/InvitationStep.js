@@ -9,11 +9,9 @@ import ListRow from '../../../components/ListRow';
 import OfflineNotice from '../../../components/OfflineNotice';
 import TextButton from '../../../components/TextButton';
 import { personName } from '../../../domain/fields';
-import { selectCompany } from '../../../domain/records/selectors';
 import { useUser } from '../../../hooks/useRecords';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useSession';
-import { waitForState } from '../../../utils/waitForState';
 import { acceptInvite } from '../services/invitationCommands';
 import GateScreen from './GateScreen';
 
@@ -37,7 +35,7 @@ function InviteRow({ invite, isSelected, onSelect }) {
   );
 }
 
-export default function InvitationStep({ invites, onSkip }) {
+export default function InvitationStep({ invites, onAccepted, onSkip }) {
   const workspace = useWorkspace();
   const user = useUser();
   const [knownName] = useState(
@@ -50,7 +48,7 @@ export default function InvitationStep({ invites, onSkip }) {
     defaultValues: { name: knownName },
     onSubmit: async ({ name }) => {
       await acceptInvite(workspace, { inviteId: selectedInvite.id, name });
-      await waitForState(workspace.store, selectCompany);
+      onAccepted();
     },
   });
   return (
