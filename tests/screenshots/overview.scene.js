@@ -154,7 +154,7 @@ test('a forgotten timer and a denied camera', async ({ app, page, sample, captur
   await capture('overview-camera-denied');
 });
 
-test('a collaborator, and a project that closes', async ({ app, sample, capture }) => {
+test('a collaborator, and a project that closes', async ({ app, page, sample, capture }) => {
   await app.signIn(sample.crew[0]);
   await openOverview(app, 'Kitchen rewire');
   await capture('overview-collaborator');
@@ -169,7 +169,10 @@ test('a collaborator, and a project that closes', async ({ app, sample, capture 
   });
   await firm.save();
   await expect(app.getControl('Start timer')).toBeHidden();
-  await app.getText(/^This project is closed/).scrollIntoViewIfNeeded();
+  await page
+    .getByText(/^This project is closed/)
+    .first()
+    .scrollIntoViewIfNeeded();
   await capture('overview-closed');
   await app.press(/^Checklists/);
   await capture('overview-checklists-closed');
