@@ -49,12 +49,14 @@ service cloud.firestore {
         || !getAfter(getProjectPath(companyId, request.resource.data.projectId)).data.get('purged', false);
     }
 
+    // For documents that only the company owner creates, and whose validator then admits only that user.
     function canManageProjectChild(companyId) {
-      return isCompanyOwner(companyId) && hasLiveProject(companyId);
+      return resource != null || (isCompanyOwner(companyId) && hasLiveProject(companyId));
     }
 
     function canContributeToProject(companyId) {
-      return canManageProjectChild(companyId) || isAssignee(companyId, request.resource.data.projectId);
+      return (isCompanyOwner(companyId) && hasLiveProject(companyId))
+        || isAssignee(companyId, request.resource.data.projectId);
     }
 
     // What every client-written document must satisfy. The isValid… functions combine these.
@@ -63,22 +65,16 @@ service cloud.firestore {
       return request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys();
     }
 
-    // Only the user in `ownerField` writes the document, and an update changes only `mutableKeys`.
-    function hasValidEnvelope(changedKeys, ownerField, fixedKeys, mutableKeys, groups) {
-      let data = request.resource.data;
-      let writableKeys = mutableKeys.concat(['fieldGroupUpdatedAt', 'serverUpdatedAt']);
-      return isUser(data[ownerField])
-        && data.serverUpdatedAt == request.time
-        && data.createdAt is int
-        && data.fieldGroupUpdatedAt.keys().hasOnly(groups)
-        && changedKeys.hasOnly(resource == null ? writableKeys.concat(fixedKeys).concat([ownerField, 'createdAt']) : writableKeys);
+    function getChangedGroups() {
+      return request.resource.data.fieldGroupUpdatedAt
+        .diff(resource == null ? {} : resource.data.fieldGroupUpdatedAt)
+        .affectedKeys();
     }
 
     // A field group changes only together with a newer timestamp.
-    function isGroupCurrent(changedKeys, group, keys) {
+    function isGroupNewer(group) {
       let next = request.resource.data.fieldGroupUpdatedAt[group];
-      let previous = resource == null ? -1 : resource.data.fieldGroupUpdatedAt[group];
-      return next is int && (next > previous || (next == previous && !changedKeys.hasAny(keys)));
+      return next is int && next > (resource == null ? -1 : resource.data.fieldGroupUpdatedAt.get(group, -1));
     }
 
     function isText(value, minLength, maxLength) {
@@ -351,389 +347,775 @@ service cloud.firestore {
 
     function isValidChecklistItemsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'checklistId'], ['deleted', 'text', 'position'], ['deletion', 'text', 'order'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'text', ['text'])
-        && isGroupCurrent(changedKeys, 'order', ['position'])
-        && isText(data.projectId, 1, 200)
-        && isText(data.checklistId, 1, 200)
-        && data.deleted is bool
-        && isText(data.text, 1, 200)
-        && data.position is number;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'text', 'order'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'text', 'position', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'text', 'position', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'checklistId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'text', 'order'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.checklistId, 1, 200))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('text' in changedGroups
+          ? isGroupNewer('text')
+            && isText(data.text, 1, 200)
+          : !changedKeys.hasAny(['text']))
+        && ('order' in changedGroups
+          ? isGroupNewer('order')
+            && data.position is number
+          : !changedKeys.hasAny(['position']));
     }
 
     function isValidChecklistsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'kind'], ['deleted', 'title'], ['deletion', 'title'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'title', ['title'])
-        && isText(data.projectId, 1, 200)
-        && data.kind in ['general', 'handover']
-        && data.deleted is bool
-        && isText(data.title, 1, 120);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'title'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'title', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'title', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'kind', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'title'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && data.kind in ['general', 'handover'])
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('title' in changedGroups
+          ? isGroupNewer('title')
+            && isText(data.title, 1, 120)
+          : !changedKeys.hasAny(['title']));
     }
 
     function isValidCompaniesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', [], ['name', 'trades', 'country', 'currency', 'taxRatePct', 'address', 'phone', 'email', 'taxNumber', 'licenceNumber', 'logoKey', 'defaultTerms', 'handoverItems'], ['identity', 'pricing', 'contact', 'registration', 'logo', 'quoteDefaults', 'handoverDefaults'])
-        && isGroupCurrent(changedKeys, 'identity', ['name', 'trades'])
-        && isGroupCurrent(changedKeys, 'pricing', ['country', 'currency', 'taxRatePct'])
-        && isGroupCurrent(changedKeys, 'contact', ['address', 'phone', 'email'])
-        && isGroupCurrent(changedKeys, 'registration', ['taxNumber', 'licenceNumber'])
-        && isGroupCurrent(changedKeys, 'logo', ['logoKey'])
-        && isGroupCurrent(changedKeys, 'quoteDefaults', ['defaultTerms'])
-        && isGroupCurrent(changedKeys, 'handoverDefaults', ['handoverItems'])
-        && isText(data.name, 1, 120)
-        && data.trades is list && data.trades.size() >= 1 && data.trades.size() <= 6 && data.trades.hasOnly(['electrical', 'carpentry', 'masonry', 'painting', 'plumbing', 'general'])
-        && data.country.matches("^[A-Z]{2}$")
-        && data.currency.matches("^[A-Z]{3}$")
-        && data.taxRatePct is number && data.taxRatePct >= 0 && data.taxRatePct <= 100
-        && isText(data.address, 0, 300)
-        && isText(data.phone, 0, 40)
-        && isText(data.email, 0, 254) && data.email.matches("^([^@ ]+@[^@ ]+[.][^@ ]+)?$")
-        && isText(data.taxNumber, 0, 60)
-        && isText(data.licenceNumber, 0, 60)
-        && (data.logoKey == null || isText(data.logoKey, 1, 400))
-        && isText(data.defaultTerms, 0, 4000)
-        && (data.handoverItems == null || data.handoverItems is list && data.handoverItems.size() <= 50 && data.handoverItems.join('').size() <= 10000);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['identity', 'pricing', 'contact', 'registration', 'logo', 'quoteDefaults', 'handoverDefaults'])
+        && (resource != null
+          ? changedKeys.hasOnly(['name', 'trades', 'country', 'currency', 'taxRatePct', 'address', 'phone', 'email', 'taxNumber', 'licenceNumber', 'logoKey', 'defaultTerms', 'handoverItems', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['name', 'trades', 'country', 'currency', 'taxRatePct', 'address', 'phone', 'email', 'taxNumber', 'licenceNumber', 'logoKey', 'defaultTerms', 'handoverItems', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['identity', 'pricing', 'contact', 'registration', 'logo', 'quoteDefaults', 'handoverDefaults'])
+            && data.createdAt is int)
+        && ('identity' in changedGroups
+          ? isGroupNewer('identity')
+            && isText(data.name, 1, 120)
+            && data.trades is list && data.trades.size() >= 1 && data.trades.size() <= 6 && data.trades.hasOnly(['electrical', 'carpentry', 'masonry', 'painting', 'plumbing', 'general'])
+          : !changedKeys.hasAny(['name', 'trades']))
+        && ('pricing' in changedGroups
+          ? isGroupNewer('pricing')
+            && data.country.matches("^[A-Z]{2}$")
+            && data.currency.matches("^[A-Z]{3}$")
+            && data.taxRatePct is number && data.taxRatePct >= 0 && data.taxRatePct <= 100
+          : !changedKeys.hasAny(['country', 'currency', 'taxRatePct']))
+        && ('contact' in changedGroups
+          ? isGroupNewer('contact')
+            && isText(data.address, 0, 300)
+            && isText(data.phone, 0, 40)
+            && isText(data.email, 0, 254) && data.email.matches("^([^@ ]+@[^@ ]+[.][^@ ]+)?$")
+          : !changedKeys.hasAny(['address', 'phone', 'email']))
+        && ('registration' in changedGroups
+          ? isGroupNewer('registration')
+            && isText(data.taxNumber, 0, 60)
+            && isText(data.licenceNumber, 0, 60)
+          : !changedKeys.hasAny(['taxNumber', 'licenceNumber']))
+        && ('logo' in changedGroups
+          ? isGroupNewer('logo')
+            && (data.logoKey == null || isText(data.logoKey, 1, 400))
+          : !changedKeys.hasAny(['logoKey']))
+        && ('quoteDefaults' in changedGroups
+          ? isGroupNewer('quoteDefaults')
+            && isText(data.defaultTerms, 0, 4000)
+          : !changedKeys.hasAny(['defaultTerms']))
+        && ('handoverDefaults' in changedGroups
+          ? isGroupNewer('handoverDefaults')
+            && (data.handoverItems == null || data.handoverItems is list && data.handoverItems.size() <= 50 && data.handoverItems.join('').size() <= 10000)
+          : !changedKeys.hasAny(['handoverItems']));
     }
 
     function isValidEventsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['deleted', 'title', 'start', 'end', 'allDay', 'notes'], ['deletion', 'title', 'period', 'notes'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'title', ['title'])
-        && isGroupCurrent(changedKeys, 'period', ['start', 'end', 'allDay'])
-        && isGroupCurrent(changedKeys, 'notes', ['notes'])
-        && (data.projectId == null || isText(data.projectId, 1, 200))
-        && data.deleted is bool
-        && isText(data.title, 1, 120)
-        && data.start is int && data.start >= 0
-        && data.end is int && data.end >= 0
-        && data.allDay is bool
-        && isText(data.notes, 0, 2000);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'title', 'period', 'notes'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'title', 'start', 'end', 'allDay', 'notes', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'title', 'start', 'end', 'allDay', 'notes', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'title', 'period', 'notes'])
+            && data.createdAt is int
+            && (data.projectId == null || isText(data.projectId, 1, 200)))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('title' in changedGroups
+          ? isGroupNewer('title')
+            && isText(data.title, 1, 120)
+          : !changedKeys.hasAny(['title']))
+        && ('period' in changedGroups
+          ? isGroupNewer('period')
+            && data.start is int && data.start >= 0
+            && data.end is int && data.end >= 0
+            && data.allDay is bool
+          : !changedKeys.hasAny(['start', 'end', 'allDay']))
+        && ('notes' in changedGroups
+          ? isGroupNewer('notes')
+            && isText(data.notes, 0, 2000)
+          : !changedKeys.hasAny(['notes']));
     }
 
     function isValidFeedbackWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['rating', 'comment', 'reviewNotes', 'signerName', 'signedDate', 'storageKey', 'uploadState', 'photoIds'], ['rating', 'review', 'signOff', 'upload', 'handover'])
-        && isGroupCurrent(changedKeys, 'rating', ['rating', 'comment'])
-        && isGroupCurrent(changedKeys, 'review', ['reviewNotes'])
-        && isGroupCurrent(changedKeys, 'signOff', ['signerName', 'signedDate', 'storageKey'])
-        && isGroupCurrent(changedKeys, 'upload', ['uploadState'])
-        && isGroupCurrent(changedKeys, 'handover', ['photoIds'])
-        && isText(data.projectId, 1, 200)
-        && (data.rating == null || data.rating is int && data.rating >= 1 && data.rating <= 5)
-        && isText(data.comment, 0, 2000)
-        && isText(data.reviewNotes, 0, 4000)
-        && isText(data.signerName, 0, 120)
-        && (data.signedDate == null || data.signedDate.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"))
-        && (data.storageKey == null || isText(data.storageKey, 1, 400))
-        && data.uploadState in ['pending', 'uploaded', 'failed']
-        && data.photoIds is list && data.photoIds.size() <= 60 && data.photoIds.join('').size() <= 12000;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['rating', 'review', 'signOff', 'upload', 'handover'])
+        && (resource != null
+          ? changedKeys.hasOnly(['rating', 'comment', 'reviewNotes', 'signerName', 'signedDate', 'storageKey', 'uploadState', 'photoIds', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['rating', 'comment', 'reviewNotes', 'signerName', 'signedDate', 'storageKey', 'uploadState', 'photoIds', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['rating', 'review', 'signOff', 'upload', 'handover'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200))
+        && ('rating' in changedGroups
+          ? isGroupNewer('rating')
+            && (data.rating == null || data.rating is int && data.rating >= 1 && data.rating <= 5)
+            && isText(data.comment, 0, 2000)
+          : !changedKeys.hasAny(['rating', 'comment']))
+        && ('review' in changedGroups
+          ? isGroupNewer('review')
+            && isText(data.reviewNotes, 0, 4000)
+          : !changedKeys.hasAny(['reviewNotes']))
+        && ('signOff' in changedGroups
+          ? isGroupNewer('signOff')
+            && isText(data.signerName, 0, 120)
+            && (data.signedDate == null || data.signedDate.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"))
+            && (data.storageKey == null || isText(data.storageKey, 1, 400))
+          : !changedKeys.hasAny(['signerName', 'signedDate', 'storageKey']))
+        && ('upload' in changedGroups
+          ? isGroupNewer('upload')
+            && data.uploadState in ['pending', 'uploaded', 'failed']
+          : !changedKeys.hasAny(['uploadState']))
+        && ('handover' in changedGroups
+          ? isGroupNewer('handover')
+            && data.photoIds is list && data.photoIds.size() <= 60 && data.photoIds.join('').size() <= 12000
+          : !changedKeys.hasAny(['photoIds']));
     }
 
     function isValidFilesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'storageKey', 'mime', 'size'], ['deleted', 'name', 'uploadState'], ['deletion', 'name', 'upload'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'name', ['name'])
-        && isGroupCurrent(changedKeys, 'upload', ['uploadState'])
-        && isText(data.projectId, 1, 200)
-        && isText(data.storageKey, 1, 400)
-        && isText(data.mime, 0, 200)
-        && data.size is int && data.size >= 0
-        && data.deleted is bool
-        && isText(data.name, 1, 200)
-        && data.uploadState in ['pending', 'uploaded', 'failed'];
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'name', 'upload'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'name', 'uploadState', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'name', 'uploadState', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'storageKey', 'mime', 'size', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'name', 'upload'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.storageKey, 1, 400)
+            && isText(data.mime, 0, 200)
+            && data.size is int && data.size >= 0)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('name' in changedGroups
+          ? isGroupNewer('name')
+            && isText(data.name, 1, 200)
+          : !changedKeys.hasAny(['name']))
+        && ('upload' in changedGroups
+          ? isGroupNewer('upload')
+            && data.uploadState in ['pending', 'uploaded', 'failed']
+          : !changedKeys.hasAny(['uploadState']));
     }
 
     function isValidFloorplanPinsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'floorplanId', 'number'], ['deleted', 'x', 'y', 'note'], ['deletion', 'position', 'note'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'position', ['x', 'y'])
-        && isGroupCurrent(changedKeys, 'note', ['note'])
-        && isText(data.projectId, 1, 200)
-        && isText(data.floorplanId, 1, 200)
-        && data.number is int && data.number >= 1
-        && data.deleted is bool
-        && data.x is number && data.x >= 0 && data.x <= 1
-        && data.y is number && data.y >= 0 && data.y <= 1
-        && isText(data.note, 0, 500);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'position', 'note'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'x', 'y', 'note', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'x', 'y', 'note', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'floorplanId', 'number', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'position', 'note'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.floorplanId, 1, 200)
+            && data.number is int && data.number >= 1)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('position' in changedGroups
+          ? isGroupNewer('position')
+            && data.x is number && data.x >= 0 && data.x <= 1
+            && data.y is number && data.y >= 0 && data.y <= 1
+          : !changedKeys.hasAny(['x', 'y']))
+        && ('note' in changedGroups
+          ? isGroupNewer('note')
+            && isText(data.note, 0, 500)
+          : !changedKeys.hasAny(['note']));
     }
 
     function isValidFloorplansWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'storageKey', 'width', 'height'], ['deleted', 'name', 'uploadState'], ['deletion', 'name', 'upload'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'name', ['name'])
-        && isGroupCurrent(changedKeys, 'upload', ['uploadState'])
-        && isText(data.projectId, 1, 200)
-        && isText(data.storageKey, 1, 400)
-        && data.width is int && data.width >= 1
-        && data.height is int && data.height >= 1
-        && data.deleted is bool
-        && isText(data.name, 1, 120)
-        && data.uploadState in ['pending', 'uploaded', 'failed'];
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'name', 'upload'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'name', 'uploadState', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'name', 'uploadState', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'storageKey', 'width', 'height', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'name', 'upload'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.storageKey, 1, 400)
+            && data.width is int && data.width >= 1
+            && data.height is int && data.height >= 1)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('name' in changedGroups
+          ? isGroupNewer('name')
+            && isText(data.name, 1, 120)
+          : !changedKeys.hasAny(['name']))
+        && ('upload' in changedGroups
+          ? isGroupNewer('upload')
+            && data.uploadState in ['pending', 'uploaded', 'failed']
+          : !changedKeys.hasAny(['uploadState']));
     }
 
     function isValidForumPostsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'authorId', ['threadId', 'authorName', 'postedAt', 'hidden', 'reportCount'], ['deleted', 'title', 'body'], ['deletion', 'content'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'content', ['title', 'body'])
-        && (data.threadId == null || isText(data.threadId, 1, 200))
-        && isText(data.authorName, 1, 120)
-        && data.hidden is bool
-        && data.reportCount is int && data.reportCount >= 0
-        && data.deleted is bool
-        && isText(data.title, 0, 150)
-        && isText(data.body, 0, 5000);
+      let changedGroups = getChangedGroups();
+      return isUser(data.authorId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'content'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'title', 'body', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'title', 'body', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'threadId', 'authorName', 'postedAt', 'hidden', 'reportCount', 'authorId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'content'])
+            && data.createdAt is int
+            && (data.threadId == null || isText(data.threadId, 1, 200))
+            && isText(data.authorName, 1, 120)
+            && data.hidden is bool
+            && data.reportCount is int && data.reportCount >= 0)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('content' in changedGroups
+          ? isGroupNewer('content')
+            && isText(data.title, 0, 150)
+            && isText(data.body, 0, 5000)
+          : !changedKeys.hasAny(['title', 'body']));
     }
 
     function isValidMaterialItemsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['deleted', 'name', 'qty', 'unit', 'purchased'], ['deletion', 'name', 'quantity', 'purchase'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'name', ['name'])
-        && isGroupCurrent(changedKeys, 'quantity', ['qty', 'unit'])
-        && isGroupCurrent(changedKeys, 'purchase', ['purchased'])
-        && isText(data.projectId, 1, 200)
-        && data.deleted is bool
-        && isText(data.name, 1, 300)
-        && data.qty is number && data.qty > 0 && data.qty <= 1000000
-        && isText(data.unit, 0, 20)
-        && data.purchased is bool;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'name', 'quantity', 'purchase'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'name', 'qty', 'unit', 'purchased', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'name', 'qty', 'unit', 'purchased', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'name', 'quantity', 'purchase'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('name' in changedGroups
+          ? isGroupNewer('name')
+            && isText(data.name, 1, 300)
+          : !changedKeys.hasAny(['name']))
+        && ('quantity' in changedGroups
+          ? isGroupNewer('quantity')
+            && data.qty is number && data.qty > 0 && data.qty <= 1000000
+            && isText(data.unit, 0, 20)
+          : !changedKeys.hasAny(['qty', 'unit']))
+        && ('purchase' in changedGroups
+          ? isGroupNewer('purchase')
+            && data.purchased is bool
+          : !changedKeys.hasAny(['purchased']));
     }
 
     function isValidMemberProfilesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', [], ['name'], ['name'])
-        && isGroupCurrent(changedKeys, 'name', ['name'])
-        && isText(data.name, 1, 120);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['name'])
+        && (resource != null
+          ? changedKeys.hasOnly(['name', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['name', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['name'])
+            && data.createdAt is int)
+        && ('name' in changedGroups
+          ? isGroupNewer('name')
+            && isText(data.name, 1, 120)
+          : !changedKeys.hasAny(['name']));
     }
 
     function isValidParticipantsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['kind'], ['deleted', 'name', 'phone', 'email', 'memberId'], ['deletion', 'name', 'phone', 'email', 'membership'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'name', ['name'])
-        && isGroupCurrent(changedKeys, 'phone', ['phone'])
-        && isGroupCurrent(changedKeys, 'email', ['email'])
-        && isGroupCurrent(changedKeys, 'membership', ['memberId'])
-        && data.kind in ['client', 'team']
-        && data.deleted is bool
-        && isText(data.name, 1, 120)
-        && isText(data.phone, 0, 40)
-        && isText(data.email, 0, 254) && data.email.matches("^([^@ ]+@[^@ ]+[.][^@ ]+)?$")
-        && (data.memberId == null || isText(data.memberId, 1, 200));
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'name', 'phone', 'email', 'membership'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'name', 'phone', 'email', 'memberId', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'name', 'phone', 'email', 'memberId', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'kind', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'name', 'phone', 'email', 'membership'])
+            && data.createdAt is int
+            && data.kind in ['client', 'team'])
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('name' in changedGroups
+          ? isGroupNewer('name')
+            && isText(data.name, 1, 120)
+          : !changedKeys.hasAny(['name']))
+        && ('phone' in changedGroups
+          ? isGroupNewer('phone')
+            && isText(data.phone, 0, 40)
+          : !changedKeys.hasAny(['phone']))
+        && ('email' in changedGroups
+          ? isGroupNewer('email')
+            && isText(data.email, 0, 254) && data.email.matches("^([^@ ]+@[^@ ]+[.][^@ ]+)?$")
+          : !changedKeys.hasAny(['email']))
+        && ('membership' in changedGroups
+          ? isGroupNewer('membership')
+            && (data.memberId == null || isText(data.memberId, 1, 200))
+          : !changedKeys.hasAny(['memberId']));
     }
 
     function isValidPermitsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['deleted', 'type', 'reference', 'status', 'expiry'], ['deletion', 'type', 'reference', 'status', 'expiry'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'type', ['type'])
-        && isGroupCurrent(changedKeys, 'reference', ['reference'])
-        && isGroupCurrent(changedKeys, 'status', ['status'])
-        && isGroupCurrent(changedKeys, 'expiry', ['expiry'])
-        && isText(data.projectId, 1, 200)
-        && data.deleted is bool
-        && isText(data.type, 1, 120)
-        && isText(data.reference, 0, 120)
-        && data.status in ['needed', 'applied', 'granted', 'rejected']
-        && (data.expiry == null || data.expiry.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"));
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'type', 'reference', 'status', 'expiry'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'type', 'reference', 'status', 'expiry', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'type', 'reference', 'status', 'expiry', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'type', 'reference', 'status', 'expiry'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('type' in changedGroups
+          ? isGroupNewer('type')
+            && isText(data.type, 1, 120)
+          : !changedKeys.hasAny(['type']))
+        && ('reference' in changedGroups
+          ? isGroupNewer('reference')
+            && isText(data.reference, 0, 120)
+          : !changedKeys.hasAny(['reference']))
+        && ('status' in changedGroups
+          ? isGroupNewer('status')
+            && data.status in ['needed', 'applied', 'granted', 'rejected']
+          : !changedKeys.hasAny(['status']))
+        && ('expiry' in changedGroups
+          ? isGroupNewer('expiry')
+            && (data.expiry == null || data.expiry.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"))
+          : !changedKeys.hasAny(['expiry']));
     }
 
     function isValidPhotosWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'storageKey', 'thumbnailKey', 'takenAt'], ['deleted', 'caption', 'uploadState'], ['deletion', 'caption', 'upload'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'caption', ['caption'])
-        && isGroupCurrent(changedKeys, 'upload', ['uploadState'])
-        && isText(data.projectId, 1, 200)
-        && isText(data.storageKey, 1, 400)
-        && isText(data.thumbnailKey, 1, 400)
-        && data.takenAt is int && data.takenAt >= 0
-        && data.deleted is bool
-        && isText(data.caption, 0, 300)
-        && data.uploadState in ['pending', 'uploaded', 'failed'];
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'caption', 'upload'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'caption', 'uploadState', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'caption', 'uploadState', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'storageKey', 'thumbnailKey', 'takenAt', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'caption', 'upload'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.storageKey, 1, 400)
+            && isText(data.thumbnailKey, 1, 400)
+            && data.takenAt is int && data.takenAt >= 0)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('caption' in changedGroups
+          ? isGroupNewer('caption')
+            && isText(data.caption, 0, 300)
+          : !changedKeys.hasAny(['caption']))
+        && ('upload' in changedGroups
+          ? isGroupNewer('upload')
+            && data.uploadState in ['pending', 'uploaded', 'failed']
+          : !changedKeys.hasAny(['uploadState']));
     }
 
     function isValidPriceBookItemsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', [], ['deleted', 'kind', 'description', 'searchText', 'unit', 'unitPrice', 'lastUsedAt'], ['deletion', 'description', 'price', 'usage'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'description', ['kind', 'description', 'searchText'])
-        && isGroupCurrent(changedKeys, 'price', ['unit', 'unitPrice'])
-        && isGroupCurrent(changedKeys, 'usage', ['lastUsedAt'])
-        && data.deleted is bool
-        && data.kind in ['service', 'material']
-        && isText(data.description, 1, 300)
-        && isText(data.searchText, 0, 1200)
-        && isText(data.unit, 0, 20)
-        && data.unitPrice is number && data.unitPrice >= 0 && data.unitPrice <= 1000000000
-        && data.lastUsedAt is int && data.lastUsedAt >= 0;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'description', 'price', 'usage'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'kind', 'description', 'searchText', 'unit', 'unitPrice', 'lastUsedAt', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'kind', 'description', 'searchText', 'unit', 'unitPrice', 'lastUsedAt', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'description', 'price', 'usage'])
+            && data.createdAt is int)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('description' in changedGroups
+          ? isGroupNewer('description')
+            && data.kind in ['service', 'material']
+            && isText(data.description, 1, 300)
+            && isText(data.searchText, 0, 1200)
+          : !changedKeys.hasAny(['kind', 'description', 'searchText']))
+        && ('price' in changedGroups
+          ? isGroupNewer('price')
+            && isText(data.unit, 0, 20)
+            && data.unitPrice is number && data.unitPrice >= 0 && data.unitPrice <= 1000000000
+          : !changedKeys.hasAny(['unit', 'unitPrice']))
+        && ('usage' in changedGroups
+          ? isGroupNewer('usage')
+            && data.lastUsedAt is int && data.lastUsedAt >= 0
+          : !changedKeys.hasAny(['lastUsedAt']));
     }
 
     function isValidProjectsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', [], ['deleted', 'deletedAt', 'title', 'address', 'lat', 'lng', 'clientId', 'clientName', 'clientPhone', 'clientEmail', 'startDate', 'dueDate', 'description', 'accessNotes', 'stage', 'assigneeIds'], ['deletion', 'title', 'site', 'client', 'schedule', 'description', 'access', 'stage', 'team'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted', 'deletedAt'])
-        && isGroupCurrent(changedKeys, 'title', ['title'])
-        && isGroupCurrent(changedKeys, 'site', ['address', 'lat', 'lng'])
-        && isGroupCurrent(changedKeys, 'client', ['clientId', 'clientName', 'clientPhone', 'clientEmail'])
-        && isGroupCurrent(changedKeys, 'schedule', ['startDate', 'dueDate'])
-        && isGroupCurrent(changedKeys, 'description', ['description'])
-        && isGroupCurrent(changedKeys, 'access', ['accessNotes'])
-        && isGroupCurrent(changedKeys, 'stage', ['stage'])
-        && isGroupCurrent(changedKeys, 'team', ['assigneeIds'])
-        && data.deleted is bool
-        && isText(data.title, 1, 120)
-        && isText(data.address, 0, 300)
-        && data.lat is number && data.lat >= -90 && data.lat <= 90
-        && data.lng is number && data.lng >= -180 && data.lng <= 180
-        && isText(data.clientId, 1, 200)
-        && isText(data.clientName, 1, 120)
-        && isText(data.clientPhone, 0, 40)
-        && isText(data.clientEmail, 0, 254) && data.clientEmail.matches("^([^@ ]+@[^@ ]+[.][^@ ]+)?$")
-        && data.startDate.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$")
-        && (data.dueDate == null || data.dueDate.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"))
-        && isText(data.description, 0, 4000)
-        && isText(data.accessNotes, 0, 2000)
-        && data.stage in ['quoting', 'planning', 'execution', 'completion', 'closed']
-        && data.assigneeIds is list && data.assigneeIds.size() <= 100 && data.assigneeIds.join('').size() <= 20000;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'title', 'site', 'client', 'schedule', 'description', 'access', 'stage', 'team'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'deletedAt', 'title', 'address', 'lat', 'lng', 'clientId', 'clientName', 'clientPhone', 'clientEmail', 'startDate', 'dueDate', 'description', 'accessNotes', 'stage', 'assigneeIds', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'deletedAt', 'title', 'address', 'lat', 'lng', 'clientId', 'clientName', 'clientPhone', 'clientEmail', 'startDate', 'dueDate', 'description', 'accessNotes', 'stage', 'assigneeIds', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'title', 'site', 'client', 'schedule', 'description', 'access', 'stage', 'team'])
+            && data.createdAt is int)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted', 'deletedAt']))
+        && ('title' in changedGroups
+          ? isGroupNewer('title')
+            && isText(data.title, 1, 120)
+          : !changedKeys.hasAny(['title']))
+        && ('site' in changedGroups
+          ? isGroupNewer('site')
+            && isText(data.address, 0, 300)
+            && data.lat is number && data.lat >= -90 && data.lat <= 90
+            && data.lng is number && data.lng >= -180 && data.lng <= 180
+          : !changedKeys.hasAny(['address', 'lat', 'lng']))
+        && ('client' in changedGroups
+          ? isGroupNewer('client')
+            && isText(data.clientId, 1, 200)
+            && isText(data.clientName, 1, 120)
+            && isText(data.clientPhone, 0, 40)
+            && isText(data.clientEmail, 0, 254) && data.clientEmail.matches("^([^@ ]+@[^@ ]+[.][^@ ]+)?$")
+          : !changedKeys.hasAny(['clientId', 'clientName', 'clientPhone', 'clientEmail']))
+        && ('schedule' in changedGroups
+          ? isGroupNewer('schedule')
+            && data.startDate.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$")
+            && (data.dueDate == null || data.dueDate.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"))
+          : !changedKeys.hasAny(['startDate', 'dueDate']))
+        && ('description' in changedGroups
+          ? isGroupNewer('description')
+            && isText(data.description, 0, 4000)
+          : !changedKeys.hasAny(['description']))
+        && ('access' in changedGroups
+          ? isGroupNewer('access')
+            && isText(data.accessNotes, 0, 2000)
+          : !changedKeys.hasAny(['accessNotes']))
+        && ('stage' in changedGroups
+          ? isGroupNewer('stage')
+            && data.stage in ['quoting', 'planning', 'execution', 'completion', 'closed']
+          : !changedKeys.hasAny(['stage']))
+        && ('team' in changedGroups
+          ? isGroupNewer('team')
+            && data.assigneeIds is list && data.assigneeIds.size() <= 100 && data.assigneeIds.join('').size() <= 20000
+          : !changedKeys.hasAny(['assigneeIds']));
     }
 
     function isValidQuoteLinesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'quoteId', 'originId'], ['deleted', 'kind', 'description', 'qty', 'unit', 'unitPrice', 'position'], ['deletion', 'description', 'quantity', 'price', 'order'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'description', ['kind', 'description'])
-        && isGroupCurrent(changedKeys, 'quantity', ['qty', 'unit'])
-        && isGroupCurrent(changedKeys, 'price', ['unitPrice'])
-        && isGroupCurrent(changedKeys, 'order', ['position'])
-        && isText(data.projectId, 1, 200)
-        && isText(data.quoteId, 1, 200)
-        && (data.originId == null || isText(data.originId, 1, 200))
-        && data.deleted is bool
-        && data.kind in ['service', 'material']
-        && isText(data.description, 1, 300)
-        && data.qty is number && data.qty > 0 && data.qty <= 1000000
-        && isText(data.unit, 0, 20)
-        && data.unitPrice is number && data.unitPrice >= 0 && data.unitPrice <= 1000000000
-        && data.position is number;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'description', 'quantity', 'price', 'order'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'kind', 'description', 'qty', 'unit', 'unitPrice', 'position', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'kind', 'description', 'qty', 'unit', 'unitPrice', 'position', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'quoteId', 'originId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'description', 'quantity', 'price', 'order'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.quoteId, 1, 200)
+            && (data.originId == null || isText(data.originId, 1, 200)))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('description' in changedGroups
+          ? isGroupNewer('description')
+            && data.kind in ['service', 'material']
+            && isText(data.description, 1, 300)
+          : !changedKeys.hasAny(['kind', 'description']))
+        && ('quantity' in changedGroups
+          ? isGroupNewer('quantity')
+            && data.qty is number && data.qty > 0 && data.qty <= 1000000
+            && isText(data.unit, 0, 20)
+          : !changedKeys.hasAny(['qty', 'unit']))
+        && ('price' in changedGroups
+          ? isGroupNewer('price')
+            && data.unitPrice is number && data.unitPrice >= 0 && data.unitPrice <= 1000000000
+          : !changedKeys.hasAny(['unitPrice']))
+        && ('order' in changedGroups
+          ? isGroupNewer('order')
+            && data.position is number
+          : !changedKeys.hasAny(['position']));
     }
 
     function isValidQuoteNumbersWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'quoteId'], [], [])
-        && isText(data.projectId, 1, 200)
-        && isText(data.quoteId, 1, 200);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly([])
+        && (resource != null
+          ? changedKeys.hasOnly(['fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'quoteId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll([])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.quoteId, 1, 200));
     }
 
     function isValidQuotesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['deleted', 'number', 'status', 'sentAt', 'sentSnapshot', 'currency', 'taxRatePct', 'subtotal', 'tax', 'total', 'validUntil', 'notes', 'terms', 'showsSectionTotalsOnly'], ['deletion', 'lifecycle', 'pricing', 'totals', 'validity', 'notes', 'terms', 'layout'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'lifecycle', ['number', 'status', 'sentAt', 'sentSnapshot'])
-        && isGroupCurrent(changedKeys, 'pricing', ['currency', 'taxRatePct'])
-        && isGroupCurrent(changedKeys, 'totals', ['subtotal', 'tax', 'total'])
-        && isGroupCurrent(changedKeys, 'validity', ['validUntil'])
-        && isGroupCurrent(changedKeys, 'notes', ['notes'])
-        && isGroupCurrent(changedKeys, 'terms', ['terms'])
-        && isGroupCurrent(changedKeys, 'layout', ['showsSectionTotalsOnly'])
-        && isText(data.projectId, 1, 200)
-        && data.deleted is bool
-        && isText(data.number, 1, 30)
-        && data.status in ['draft', 'sent', 'accepted', 'declined']
-        && (data.sentAt == null || data.sentAt is int && data.sentAt >= 0)
-        && (data.sentSnapshot == null || data.sentSnapshot is map)
-        && data.currency.matches("^[A-Z]{3}$")
-        && data.taxRatePct is number && data.taxRatePct >= 0 && data.taxRatePct <= 100
-        && data.subtotal is number && data.subtotal >= 0
-        && data.tax is number && data.tax >= 0
-        && data.total is number && data.total >= 0
-        && data.validUntil.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$")
-        && isText(data.notes, 0, 4000)
-        && isText(data.terms, 0, 4000)
-        && data.showsSectionTotalsOnly is bool;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'lifecycle', 'pricing', 'totals', 'validity', 'notes', 'terms', 'layout'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'number', 'status', 'sentAt', 'sentSnapshot', 'currency', 'taxRatePct', 'subtotal', 'tax', 'total', 'validUntil', 'notes', 'terms', 'showsSectionTotalsOnly', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'number', 'status', 'sentAt', 'sentSnapshot', 'currency', 'taxRatePct', 'subtotal', 'tax', 'total', 'validUntil', 'notes', 'terms', 'showsSectionTotalsOnly', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'lifecycle', 'pricing', 'totals', 'validity', 'notes', 'terms', 'layout'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('lifecycle' in changedGroups
+          ? isGroupNewer('lifecycle')
+            && isText(data.number, 1, 30)
+            && data.status in ['draft', 'sent', 'accepted', 'declined']
+            && (data.sentAt == null || data.sentAt is int && data.sentAt >= 0)
+            && (data.sentSnapshot == null || data.sentSnapshot is map)
+          : !changedKeys.hasAny(['number', 'status', 'sentAt', 'sentSnapshot']))
+        && ('pricing' in changedGroups
+          ? isGroupNewer('pricing')
+            && data.currency.matches("^[A-Z]{3}$")
+            && data.taxRatePct is number && data.taxRatePct >= 0 && data.taxRatePct <= 100
+          : !changedKeys.hasAny(['currency', 'taxRatePct']))
+        && ('totals' in changedGroups
+          ? isGroupNewer('totals')
+            && data.subtotal is number && data.subtotal >= 0
+            && data.tax is number && data.tax >= 0
+            && data.total is number && data.total >= 0
+          : !changedKeys.hasAny(['subtotal', 'tax', 'total']))
+        && ('validity' in changedGroups
+          ? isGroupNewer('validity')
+            && data.validUntil.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$")
+          : !changedKeys.hasAny(['validUntil']))
+        && ('notes' in changedGroups
+          ? isGroupNewer('notes')
+            && isText(data.notes, 0, 4000)
+          : !changedKeys.hasAny(['notes']))
+        && ('terms' in changedGroups
+          ? isGroupNewer('terms')
+            && isText(data.terms, 0, 4000)
+          : !changedKeys.hasAny(['terms']))
+        && ('layout' in changedGroups
+          ? isGroupNewer('layout')
+            && data.showsSectionTotalsOnly is bool
+          : !changedKeys.hasAny(['showsSectionTotalsOnly']));
     }
 
     function isValidReportsWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['reason'], [], [])
-        && data.reason in ['spam', 'abuse', 'unsafe', 'privacy', 'other'];
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly([])
+        && (resource != null
+          ? changedKeys.hasOnly(['fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['fieldGroupUpdatedAt', 'serverUpdatedAt', 'reason', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll([])
+            && data.createdAt is int
+            && data.reason in ['spam', 'abuse', 'unsafe', 'privacy', 'other']);
     }
 
     function isValidResourcesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['deleted', 'name', 'kind', 'from', 'to'], ['deletion', 'name', 'period'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'name', ['name', 'kind'])
-        && isGroupCurrent(changedKeys, 'period', ['from', 'to'])
-        && isText(data.projectId, 1, 200)
-        && data.deleted is bool
-        && isText(data.name, 1, 120)
-        && data.kind in ['equipment', 'crew']
-        && data.from.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$")
-        && data.to.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$");
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'name', 'period'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'name', 'kind', 'from', 'to', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'name', 'kind', 'from', 'to', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'name', 'period'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('name' in changedGroups
+          ? isGroupNewer('name')
+            && isText(data.name, 1, 120)
+            && data.kind in ['equipment', 'crew']
+          : !changedKeys.hasAny(['name', 'kind']))
+        && ('period' in changedGroups
+          ? isGroupNewer('period')
+            && data.from.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$")
+            && data.to.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$")
+          : !changedKeys.hasAny(['from', 'to']));
     }
 
     function isValidStatusUpdatesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'recordId'], ['status', 'changedAt', 'startedAt'], ['status', 'start'])
-        && isGroupCurrent(changedKeys, 'status', ['status', 'changedAt'])
-        && isGroupCurrent(changedKeys, 'start', ['startedAt'])
-        && isText(data.projectId, 1, 200)
-        && isText(data.recordId, 1, 200)
-        && data.status in ['todo', 'doing', 'done']
-        && data.changedAt is int && data.changedAt >= 0
-        && (data.startedAt == null || data.startedAt is int && data.startedAt >= 0);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['status', 'start'])
+        && (resource != null
+          ? changedKeys.hasOnly(['status', 'changedAt', 'startedAt', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['status', 'changedAt', 'startedAt', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'recordId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['status', 'start'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && isText(data.recordId, 1, 200))
+        && ('status' in changedGroups
+          ? isGroupNewer('status')
+            && data.status in ['todo', 'doing', 'done']
+            && data.changedAt is int && data.changedAt >= 0
+          : !changedKeys.hasAny(['status', 'changedAt']))
+        && ('start' in changedGroups
+          ? isGroupNewer('start')
+            && (data.startedAt == null || data.startedAt is int && data.startedAt >= 0)
+          : !changedKeys.hasAny(['startedAt']));
     }
 
     function isValidTasksWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId'], ['deleted', 'title', 'assigneeId', 'due', 'position'], ['deletion', 'title', 'assignee', 'due', 'order'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'title', ['title'])
-        && isGroupCurrent(changedKeys, 'assignee', ['assigneeId'])
-        && isGroupCurrent(changedKeys, 'due', ['due'])
-        && isGroupCurrent(changedKeys, 'order', ['position'])
-        && isText(data.projectId, 1, 200)
-        && data.deleted is bool
-        && isText(data.title, 1, 300)
-        && (data.assigneeId == null || isText(data.assigneeId, 1, 200))
-        && (data.due == null || data.due.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"))
-        && data.position is number;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'title', 'assignee', 'due', 'order'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'title', 'assigneeId', 'due', 'position', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'title', 'assigneeId', 'due', 'position', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'title', 'assignee', 'due', 'order'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200))
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('title' in changedGroups
+          ? isGroupNewer('title')
+            && isText(data.title, 1, 300)
+          : !changedKeys.hasAny(['title']))
+        && ('assignee' in changedGroups
+          ? isGroupNewer('assignee')
+            && (data.assigneeId == null || isText(data.assigneeId, 1, 200))
+          : !changedKeys.hasAny(['assigneeId']))
+        && ('due' in changedGroups
+          ? isGroupNewer('due')
+            && (data.due == null || data.due.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$"))
+          : !changedKeys.hasAny(['due']))
+        && ('order' in changedGroups
+          ? isGroupNewer('order')
+            && data.position is number
+          : !changedKeys.hasAny(['position']));
     }
 
     function isValidTimeEntriesWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', ['projectId', 'isFromTimer'], ['deleted', 'start', 'end', 'note'], ['deletion', 'period', 'note'])
-        && isGroupCurrent(changedKeys, 'deletion', ['deleted'])
-        && isGroupCurrent(changedKeys, 'period', ['start', 'end'])
-        && isGroupCurrent(changedKeys, 'note', ['note'])
-        && isText(data.projectId, 1, 200)
-        && data.isFromTimer is bool
-        && data.deleted is bool
-        && data.start is int && data.start >= 0
-        && (data.end == null || data.end is int && data.end >= 0)
-        && isText(data.note, 0, 500);
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['deletion', 'period', 'note'])
+        && (resource != null
+          ? changedKeys.hasOnly(['deleted', 'start', 'end', 'note', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['deleted', 'start', 'end', 'note', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'projectId', 'isFromTimer', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['deletion', 'period', 'note'])
+            && data.createdAt is int
+            && isText(data.projectId, 1, 200)
+            && data.isFromTimer is bool)
+        && ('deletion' in changedGroups
+          ? isGroupNewer('deletion')
+            && data.deleted is bool
+          : !changedKeys.hasAny(['deleted']))
+        && ('period' in changedGroups
+          ? isGroupNewer('period')
+            && data.start is int && data.start >= 0
+            && (data.end == null || data.end is int && data.end >= 0)
+          : !changedKeys.hasAny(['start', 'end']))
+        && ('note' in changedGroups
+          ? isGroupNewer('note')
+            && isText(data.note, 0, 500)
+          : !changedKeys.hasAny(['note']));
     }
 
     function isValidUsersWrite(changedKeys) {
       let data = request.resource.data;
-      return hasValidEnvelope(changedKeys, 'ownerId', [], ['name', 'units', 'guidelinesAcceptedAt', 'blockedUserIds'], ['name', 'units', 'guidelines', 'blocks'])
-        && isGroupCurrent(changedKeys, 'name', ['name'])
-        && isGroupCurrent(changedKeys, 'units', ['units'])
-        && isGroupCurrent(changedKeys, 'guidelines', ['guidelinesAcceptedAt'])
-        && isGroupCurrent(changedKeys, 'blocks', ['blockedUserIds'])
-        && isText(data.name, 1, 120)
-        && data.units in ['metric', 'imperial']
-        && (data.guidelinesAcceptedAt == null || data.guidelinesAcceptedAt is int && data.guidelinesAcceptedAt >= 0)
-        && data.blockedUserIds is list && data.blockedUserIds.size() <= 500 && data.blockedUserIds.join('').size() <= 100000;
+      let changedGroups = getChangedGroups();
+      return isUser(data.ownerId)
+        && data.serverUpdatedAt == request.time
+        && changedGroups.hasOnly(['name', 'units', 'guidelines', 'blocks'])
+        && (resource != null
+          ? changedKeys.hasOnly(['name', 'units', 'guidelinesAcceptedAt', 'blockedUserIds', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
+          : changedKeys.hasOnly(['name', 'units', 'guidelinesAcceptedAt', 'blockedUserIds', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'ownerId', 'createdAt'])
+            && changedGroups.hasAll(['name', 'units', 'guidelines', 'blocks'])
+            && data.createdAt is int)
+        && ('name' in changedGroups
+          ? isGroupNewer('name')
+            && isText(data.name, 1, 120)
+          : !changedKeys.hasAny(['name']))
+        && ('units' in changedGroups
+          ? isGroupNewer('units')
+            && data.units in ['metric', 'imperial']
+          : !changedKeys.hasAny(['units']))
+        && ('guidelines' in changedGroups
+          ? isGroupNewer('guidelines')
+            && (data.guidelinesAcceptedAt == null || data.guidelinesAcceptedAt is int && data.guidelinesAcceptedAt >= 0)
+          : !changedKeys.hasAny(['guidelinesAcceptedAt']))
+        && ('blocks' in changedGroups
+          ? isGroupNewer('blocks')
+            && data.blockedUserIds is list && data.blockedUserIds.size() <= 500 && data.blockedUserIds.join('').size() <= 100000
+          : !changedKeys.hasAny(['blockedUserIds']));
     }
   }
 }

@@ -43,10 +43,12 @@ function hasLiveProject(companyId) {
     || !getAfter(getProjectPath(companyId, request.resource.data.projectId)).data.get('purged', false);
 }
 
+// For documents that only the company owner creates, and whose validator then admits only that user.
 function canManageProjectChild(companyId) {
-  return isCompanyOwner(companyId) && hasLiveProject(companyId);
+  return resource != null || (isCompanyOwner(companyId) && hasLiveProject(companyId));
 }
 
 function canContributeToProject(companyId) {
-  return canManageProjectChild(companyId) || isAssignee(companyId, request.resource.data.projectId);
+  return (isCompanyOwner(companyId) && hasLiveProject(companyId))
+    || isAssignee(companyId, request.resource.data.projectId);
 }

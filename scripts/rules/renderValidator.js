@@ -57,29 +57,54 @@ function renderCheck(value, schema) {
   return CHECK_RENDERERS[schema.type](value, schema).filter(Boolean).join(' && ');
 }
 
-/** The rules function `isValid<Collection>Write` for one entry of COLLECTIONS. */
-function renderValidator(
-  name,
-  { fields, fixedFieldNames, fieldNamesByGroup, ownerField, serverTimeFields },
-) {
-  const envelopeLists = [
-    fixedFieldNames,
-    Object.values(fieldNamesByGroup).flat(),
-    Object.keys(fieldNamesByGroup),
+// The collection's own block checks a server time against request.time.
+function renderFieldChecks({ fields, serverTimeFields }, fieldNames) {
+  return fieldNames
+    .filter((name) => !serverTimeFields.includes(name))
+    .map((name) => renderCheck(`data.${name}`, z.toJSONSchema(fields[name])));
+}
+
+/** A create needs every group and may set the immutable keys. An update changes only mutable ones. */
+function renderKeyChecks(collection) {
+  const { fixedFieldNames, fieldNamesByGroup, ownerField } = collection;
+  const groups = renderList(Object.keys(fieldNamesByGroup));
+  const mutableKeys = [
+    ...Object.values(fieldNamesByGroup).flat(),
+    'fieldGroupUpdatedAt',
+    'serverUpdatedAt',
   ];
+  const createChecks = [
+    `changedKeys.hasOnly(${renderList([...mutableKeys, ...fixedFieldNames, ownerField, 'createdAt'])})`,
+    `changedGroups.hasAll(${groups})`,
+    'data.createdAt is int',
+    ...renderFieldChecks(collection, fixedFieldNames),
+  ];
+  return [
+    `changedGroups.hasOnly(${groups})`,
+    `(resource != null\n      ? changedKeys.hasOnly(${renderList(mutableKeys)})\n      : ${createChecks.join('\n        && ')})`,
+  ];
+}
+
+/** Only a group that the write touches is validated, which keeps an edit cheap to evaluate. */
+function renderGroupCheck(collection, group, fieldNames) {
+  const checks = [`isGroupNewer('${group}')`, ...renderFieldChecks(collection, fieldNames)];
+  return `('${group}' in changedGroups\n      ? ${checks.join('\n        && ')}\n      : !changedKeys.hasAny(${renderList(fieldNames)}))`;
+}
+
+/** The rules function `isValid<Collection>Write` for one entry of COLLECTIONS. */
+function renderValidator(name, collection) {
   const checks = [
-    `hasValidEnvelope(changedKeys, '${ownerField}', ${envelopeLists.map(renderList).join(', ')})`,
-    ...Object.entries(fieldNamesByGroup).map(
-      ([group, keys]) => `isGroupCurrent(changedKeys, '${group}', ${renderList(keys)})`,
+    `isUser(data.${collection.ownerField})`,
+    'data.serverUpdatedAt == request.time',
+    ...renderKeyChecks(collection),
+    ...Object.entries(collection.fieldNamesByGroup).map(([group, fieldNames]) =>
+      renderGroupCheck(collection, group, fieldNames),
     ),
-    // The collection's own block checks a server time against request.time.
-    ...Object.keys(fields)
-      .filter((key) => !serverTimeFields.includes(key))
-      .map((key) => renderCheck(`data.${key}`, z.toJSONSchema(fields[key]))),
   ];
   return [
     `function isValid${name[0].toUpperCase()}${name.slice(1)}Write(changedKeys) {`,
     '  let data = request.resource.data;',
+    '  let changedGroups = getChangedGroups();',
     `  return ${checks.join('\n    && ')};`,
     '}\n',
   ].join('\n');
