@@ -66,7 +66,6 @@ test('joining and leaving as a collaborator', async ({ app, capture }) => {
   addInvite(firm, email);
   await firm.save();
   await app.signIn(invitee);
-  await app.press('Email me a link');
   await expect(app.getText(/Link sent/)).toBeVisible();
   await capture('invitation-verify');
 

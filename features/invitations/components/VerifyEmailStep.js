@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
@@ -14,6 +14,8 @@ export default function VerifyEmailStep({ onVerified, onSkip }) {
   const send = useRequest(sendVerificationMail, { onSuccess: () => setHasSent(true) });
   const check = useRequest(requireVerifiedEmail, { onSuccess: () => onVerified() });
   const errorMessage = send.errorMessage ?? check.errorMessage;
+  const sendLink = send.run;
+  useEffect(() => sendLink(), [sendLink]);
   return (
     <GateScreen
       title="Confirm your email"
@@ -27,10 +29,10 @@ export default function VerifyEmailStep({ onVerified, onSkip }) {
       )}
       <OfflineNotice message="This step needs a connection." />
       {errorMessage && <Notice kind="error" message={errorMessage} />}
-      {hasSent && <Button label="I’ve confirmed it" isBusy={check.isPending} onPress={check.run} />}
+      <Button label="I’ve confirmed it" isBusy={check.isPending} onPress={check.run} />
       <Button
         label={hasSent ? 'Send it again' : 'Email me a link'}
-        variant={hasSent ? 'secondary' : 'primary'}
+        variant="secondary"
         isBusy={send.isPending}
         onPress={send.run}
       />

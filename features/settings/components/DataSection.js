@@ -4,11 +4,12 @@ import LinkRow from '../../../components/LinkRow';
 import Section from '../../../components/Section';
 import { useIsOwner } from '../../../hooks/useRecords';
 import { useIsOffline, useUnsyncedCounts } from '../../../hooks/useSyncStatus';
+import { describeFailedCount } from '../../../services/sync/unsyncedItems';
 import { formatCount } from '../../../utils/text';
 import ExportRow from './ExportRow';
 
 function describeSync({ isOffline, waitingCount, failedCount }) {
-  if (failedCount > 0) return `${formatCount(failedCount, 'change')} couldn’t sync`;
+  if (failedCount > 0) return describeFailedCount(failedCount);
   if (waitingCount > 0) return `${formatCount(waitingCount, 'change')} waiting`;
   return isOffline ? 'Offline, with nothing waiting' : 'Everything is synced';
 }

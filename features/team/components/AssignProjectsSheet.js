@@ -23,6 +23,7 @@ export default function AssignProjectsSheet({ contact, onClose }) {
   return (
     <PickerSheet
       title="Assign projects"
+      allowsMultiple
       options={options}
       selectedIds={assignedIds}
       onSelect={({ project }) => toggle(project, contact.id)}

@@ -80,6 +80,15 @@ describe('a collaborator', () => {
     expect(screen.queryByLabelText('Their email')).toBeNull();
   });
 
+  test('can be invited straight after upgrading', async () => {
+    await renderSection(CollaboratorsSection, { plan: 'free' });
+    await pressControl('Invite');
+
+    await pressControl('Subscribe to Pro');
+
+    expect(await screen.findByLabelText('Their email')).toBeOnTheScreen();
+  });
+
   test('whose invite was not delivered can be sent it again', async () => {
     const { callFunction } = await renderSection(CollaboratorsSection);
 

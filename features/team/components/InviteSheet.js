@@ -65,7 +65,14 @@ function InviteFormSheet({ contact, onClose }) {
 export default function InviteSheet({ contact, onClose }) {
   const { store } = useWorkspace();
   // Read once: the invite being sent counts toward the limit before the form closes.
-  const [canInvite] = useState(() => selectCanInviteCollaborator(store.getState()));
-  if (!canInvite) return <UpgradeSheet reason="collaborators" onClose={onClose} />;
+  const [canInvite, setCanInvite] = useState(() => selectCanInviteCollaborator(store.getState()));
+  if (!canInvite)
+    return (
+      <UpgradeSheet
+        reason="collaborators"
+        onUpgraded={() => setCanInvite(true)}
+        onClose={onClose}
+      />
+    );
   return <InviteFormSheet contact={contact} onClose={onClose} />;
 }
