@@ -10,6 +10,15 @@ import SheetList from './SheetList';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
 
+function SelectionMark({ isSelected, allowsMultiple }) {
+  if (!allowsMultiple) return isSelected && <Icon name="checkmark" color="accent" />;
+  return isSelected ? (
+    <Icon name="checkmark-circle" size={24} color="accent" />
+  ) : (
+    <Icon name="ellipse-outline" size={24} color="icon" />
+  );
+}
+
 function SearchableOptions({ options, renderOption }) {
   const [query, setQuery] = useState('');
   const searchTexts = useMemo(
@@ -44,6 +53,7 @@ export default function PickerSheet({
   title,
   options,
   selectedIds = [],
+  allowsMultiple = false,
   onSelect,
   onClose,
   children,
@@ -60,7 +70,7 @@ export default function PickerSheet({
         subtitle={option.subtitle}
         leading={option.leading}
         isSelected={isSelected}
-        trailing={isSelected && <Icon name="checkmark" color="accent" />}
+        trailing={<SelectionMark isSelected={isSelected} allowsMultiple={allowsMultiple} />}
         onPress={() => onSelect(option)}
       />
     );

@@ -1,3 +1,5 @@
+import { copyTable } from './copyTable';
+
 // A partition is stored as chunks. A chunk is `{ [collection]: { [id]: record } }`.
 
 // Small enough that an edit rewrites little, and far below Android's 2 MB row limit.
@@ -14,7 +16,7 @@ export function mergeChunks(chunks) {
   for (const collection in tables) {
     const parts = tables[collection];
     // Tables are immutable, so one that fits in a chunk is shared and not copied.
-    tables[collection] = parts.length === 1 ? parts[0] : Object.assign({}, ...parts);
+    tables[collection] = parts.length === 1 ? parts[0] : copyTable(...parts);
   }
   return tables;
 }
@@ -32,7 +34,7 @@ function splitChunk(chunks, index) {
         packed.push({});
         length = 0;
       }
-      (packed[packed.length - 1][collection] ??= {})[id] = record;
+      (packed[packed.length - 1][collection] ??= copyTable())[id] = record;
       length += recordLength;
     }
   }
@@ -53,7 +55,7 @@ export function updateChunks(chunks, updates) {
     dirtyIndexes.add(index);
     const chunk = nextChunks[index];
     if (chunk[collection] === chunks[index]?.[collection])
-      chunk[collection] = { ...chunk[collection] };
+      chunk[collection] = copyTable(chunk[collection]);
     return chunk[collection];
   }
 

@@ -3,6 +3,7 @@ import { COMPANY_PARTITION, getPartitionId } from '../../domain/collections';
 import { selectRecords, selectTable, selectUser } from '../../domain/records/selectors';
 import { isProjectActive } from '../../domain/stages';
 import { createTaskQueue } from '../../utils/createTaskQueue';
+import { copyTable } from './copyTable';
 import { createOutbox } from './createOutbox';
 import { createPatches } from './createPatches';
 import { createRecordCache } from './createRecordCache';
@@ -38,7 +39,7 @@ export async function createLocalStore({ storage, storedKeys, uid, getTime = () 
   function publish({ references = [], partitionIds = [] }) {
     const state = view.getState();
     const companyId = getCompanyId();
-    const partitions = partitionIds.length > 0 ? { ...state.partitions } : state.partitions;
+    const partitions = partitionIds.length > 0 ? copyTable(state.partitions) : state.partitions;
     for (const id of partitionIds) partitions[id] = cache.getTables(id);
     const isOutboxStale =
       partitionIds.length > 0 || companyId !== (selectUser(state)?.companyId ?? null);

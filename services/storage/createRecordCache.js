@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '../../domain/collections';
 import { groupItems } from '../../utils/collections';
 import { mergeChunks, updateChunks } from './chunks';
+import { copyTable } from './copyTable';
 import { createChunkStorage } from './createChunkStorage';
 import { listKeySuffixes } from './createUserStorage';
 
@@ -17,7 +18,7 @@ function applyUpdates(tables, updates) {
   const nextTables = { ...tables };
   for (const { collection, id, record } of updates) {
     if (nextTables[collection] === tables[collection])
-      nextTables[collection] = { ...tables[collection] };
+      nextTables[collection] = copyTable(tables[collection]);
     if (record) nextTables[collection][id] = record;
     else delete nextTables[collection][id];
   }

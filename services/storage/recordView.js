@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { COLLECTIONS, getRecordKey } from '../../domain/collections';
 import { applyPatch } from '../../domain/records/mergeRecord';
+import { copyTable } from './copyTable';
 
 // The view is what screens read: the cached server records with the outbox applied on top.
 
@@ -9,12 +10,12 @@ export function updateView(partitions, updates) {
   let nextPartitions = partitions;
   for (const { partitionId, collection, id, record } of updates) {
     if (isDeepEqual(nextPartitions[partitionId][collection]?.[id], record)) continue;
-    if (nextPartitions === partitions) nextPartitions = { ...partitions };
+    if (nextPartitions === partitions) nextPartitions = copyTable(partitions);
     const partition = partitions[partitionId];
     if (nextPartitions[partitionId] === partition) nextPartitions[partitionId] = { ...partition };
     const tables = nextPartitions[partitionId];
     if (tables[collection] === partition[collection])
-      tables[collection] = { ...partition[collection] };
+      tables[collection] = copyTable(partition[collection]);
     if (record) tables[collection][id] = record;
     else delete tables[collection][id];
   }
