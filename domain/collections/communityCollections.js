@@ -9,6 +9,7 @@ export const forumPosts = defineCollection({
   ownerField: 'authorId',
   getPath: ({ id }) => `forumPosts/${id}`,
   serverTimeFields: ['postedAt'],
+  userNameFields: ['authorName'],
   fixedFields: {
     threadId: field.optional(field.recordId),
     authorName: field.personName,

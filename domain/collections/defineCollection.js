@@ -12,6 +12,7 @@ const DELETION_GROUP = { deleted: z.boolean().default(false) };
  * - `getPath({ id, uid })`: document path, when not under the company.
  * - `serverTimeFields`: epoch-millisecond fields that the server replaces with its own time.
  * - `memberIdFields`: fields that may hold an invite id until the invite is accepted.
+ * - `userNameFields`: fixed fields that the rules compare with the user's name on the server.
  * - `isNeededAtLaunch(record)`: keeps the record's partition in the launch set.
  */
 export function defineCollection({
@@ -27,6 +28,7 @@ export function defineCollection({
     isProjectChild: false,
     serverTimeFields: [],
     memberIdFields: [],
+    userNameFields: [],
     ...options,
     fields,
     fixedFieldNames: Object.keys(fixedFields),

@@ -22,6 +22,17 @@ function resolveMemberIds(state, collection, record) {
   return resolved;
 }
 
+/** Another device may have renamed the user since `record` was queued. */
+function resolveUserName(store, writes, collection, record) {
+  const fieldNames = COLLECTIONS[collection].userNameFields.filter((name) => name in record);
+  if (fieldNames.length === 0) return record;
+  const { uid } = store.getState();
+  const reference = { partitionId: COMPANY_PARTITION, collection: 'users', id: uid };
+  const plannedUser = writes.get(COLLECTIONS.users.getPath(reference))?.record;
+  const userName = plannedUser?.name ?? store.getConfirmedRecord(reference).name;
+  return { ...record, ...Object.fromEntries(fieldNames.map((name) => [name, userName])) };
+}
+
 /** The part of `patch` that the server does not already have or exceed, or null. */
 function getSurvivingRecord(patch, confirmed) {
   return confirmed ? pickNewerGroups(patch.collection, confirmed, patch.record) : patch.record;
@@ -64,7 +75,9 @@ export function planBatch(store, entries) {
       const surviving = getSurvivingRecord(patch, store.getConfirmedRecord(patch));
       if (!surviving) continue;
       const planned = writes.get(path)?.record;
-      const record = planned ? mergeRecord(collection, planned, surviving) : surviving;
+      const record = planned
+        ? mergeRecord(collection, planned, surviving)
+        : resolveUserName(store, writes, collection, surviving);
       writes.set(path, { collection, path, record: resolveMemberIds(state, collection, record) });
     }
   }

@@ -1,5 +1,6 @@
 import { readDocument } from '../../dev/seed/emulatorAdmin';
-import { selectRecords } from '../../domain/records/selectors';
+import { updateRecord } from '../../domain/records/changes';
+import { selectRecords, selectUser } from '../../domain/records/selectors';
 import {
   blockAuthor,
   loadAuthorName,
@@ -36,6 +37,11 @@ async function openWorkspaceOf(account) {
 const listOwnPosts = ({ store }) => selectRecords(store.getState(), 'forumPosts');
 const readPost = (post) => readDocument(`forumPosts/${post.id}`);
 
+function renameUser({ store }, name) {
+  const changes = [updateRecord('users', selectUser(store.getState()), { name })];
+  return store.commit({ label: 'Rename', changes });
+}
+
 async function expectOutboxAccepted(workspace) {
   await waitUntilSynced(workspace);
   expect(workspace.store.getState().outbox).toEqual([]);
@@ -54,6 +60,39 @@ test('guidelines, a thread, its edit and a reply made offline are accepted on re
 
   await expectOutboxAccepted(workspace);
   expect(await readPost(thread)).toMatchObject({ body: 'Second draft', authorName: author.name });
+});
+
+test('a post queued offline takes the name that its author chose on another phone', async () => {
+  const offlinePhone = await openWorkspaceOf(author);
+  const onlinePhone = await openSyncedWorkspace(author);
+  offlinePhone.settings.setState({ isOffline: true });
+  await acceptGuidelines(offlinePhone);
+  await createPost(offlinePhone, { body: 'A question' });
+  await renameUser(onlinePhone, 'New Name');
+  await waitUntilSynced(onlinePhone);
+
+  offlinePhone.settings.setState({ isOffline: false });
+
+  await expectOutboxAccepted(offlinePhone);
+  await waitUntil(() => listOwnPosts(offlinePhone)[0].authorName === 'New Name');
+});
+
+test('posts queued before and after a rename each keep their name', async () => {
+  const workspace = await openWorkspaceOf(author);
+  workspace.settings.setState({ isOffline: true });
+  await acceptGuidelines(workspace);
+  await createPost(workspace, { body: 'Before' });
+  await renameUser(workspace, 'New Name');
+  await createPost(workspace, { body: 'After' });
+  const posts = listOwnPosts(workspace);
+
+  workspace.settings.setState({ isOffline: false });
+
+  await expectOutboxAccepted(workspace);
+  expect(await Promise.all(posts.map(readPost))).toMatchObject([
+    { body: 'Before', authorName: author.name },
+    { body: 'After', authorName: 'New Name' },
+  ]);
 });
 
 test('a post created and deleted offline never publishes its text', async () => {
