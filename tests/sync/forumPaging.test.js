@@ -1,16 +1,19 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, getDocsFromServer, writeBatch } from 'firebase/firestore';
+import { getDocsFromServer } from 'firebase/firestore';
 import { EMULATOR_PORTS } from '../../dev/emulators';
 import { createCommunityClient } from '../../services/firebase/createCommunityClient';
 import { chunkItems } from '../../utils/collections';
+import { createAdminClient } from '../support/firebaseAdmin';
 
 jest.mock('firebase/firestore', () => {
   const sdk = jest.requireActual('firebase/firestore');
   return { ...sdk, getDocsFromServer: jest.fn(sdk.getDocsFromServer) };
 });
 
+// The forum is global, so this file has an emulator project of its own.
+const PROJECT_ID = 'demo-forum-paging';
 const POST_COUNT = 10000;
 const PAGE_SIZE = 20;
 
@@ -28,14 +31,13 @@ const createPost = (id, postedAt, fields) => ({
 });
 
 function writePosts(posts) {
-  return environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
-    for (const chunk of chunkItems(posts, 500)) {
-      const batch = writeBatch(firestore);
-      for (const { id, ...data } of chunk) batch.set(doc(firestore, 'forumPosts', id), data);
-      await batch.commit();
-    }
-  });
+  const { firestore } = createAdminClient({ projectId: PROJECT_ID });
+  function writeChunk(chunk) {
+    const batch = firestore.batch();
+    for (const { id, ...data } of chunk) batch.set(firestore.doc(`forumPosts/${id}`), data);
+    return batch.commit();
+  }
+  return Promise.all(chunkItems(posts, 500).map(writeChunk));
 }
 
 async function countDocumentReads() {
@@ -45,11 +47,10 @@ async function countDocumentReads() {
 
 const listIds = (page) => page.items.map((post) => post.id);
 
-// The forum is global, so this file has an emulator project of its own.
 beforeAll(async () => {
   const rules = fs.readFileSync(path.join(__dirname, '../../firestore.rules'), 'utf8');
   environment = await initializeTestEnvironment({
-    projectId: 'demo-forum-paging',
+    projectId: PROJECT_ID,
     firestore: { host: '127.0.0.1', port: EMULATOR_PORTS.firestore, rules },
   });
   client = createCommunityClient(environment.authenticatedContext('reader').firestore());
