@@ -10,6 +10,7 @@ const FAKE_LABELS = {
   mediaMode: 'Media store',
   geocoderMode: 'Address search',
   billingMode: 'App store billing',
+  communityMode: 'Community lists',
 };
 
 const toOption = (mode) => ({ id: mode, label: mode[0].toUpperCase() + mode.slice(1) });

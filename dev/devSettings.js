@@ -5,6 +5,7 @@ export const FAKE_MODES = {
   mediaMode: ['normal', 'slow', 'failing', 'refusing'],
   geocoderMode: ['normal', 'failing'],
   billingMode: ['normal', 'pending', 'cancelled', 'failing', 'unavailable'],
+  communityMode: ['normal', 'slow', 'failing', 'empty'],
 };
 
 /** The switches of the dev menu. Tests create their own. */
@@ -14,6 +15,7 @@ export function createDevSettings() {
     mediaMode: 'normal',
     geocoderMode: 'normal',
     billingMode: 'normal',
+    communityMode: 'normal',
   }));
 }
 

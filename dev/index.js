@@ -8,6 +8,7 @@ import { createDevServices } from './createDevServices';
 import DevMenu from './DevMenu';
 import { createDevSettings } from './devSettings';
 import { connectToEmulators } from './emulators';
+import { withCommunityModes } from './withCommunityModes';
 
 // Loaded on demand, because the phone's native modules cannot be imported in a browser.
 const { createPlatform } =
@@ -15,10 +16,11 @@ const { createPlatform } =
 
 const settings = createDevSettings();
 const { asyncStorage = AsyncStorage, device, persistence, serverUrl } = createPlatform(settings);
+const handles = connectToEmulators({ host: new URL(serverUrl).hostname, persistence });
 
 const services = {
   ...createDevServices({
-    backend: createBackend(connectToEmulators({ host: new URL(serverUrl).hostname, persistence })),
+    backend: withCommunityModes(createBackend(handles), settings),
     asyncStorage,
     device,
     settings,

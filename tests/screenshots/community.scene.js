@@ -1,4 +1,5 @@
-import { writeDocuments } from '../../dev/seed/emulatorAdmin';
+import { deleteDoc, doc } from 'firebase/firestore';
+import { withAdminFirestore, writeDocuments } from '../../dev/seed/emulatorAdmin';
 import { addPost } from '../../dev/seed/seedCommunity';
 import { createRecordId } from '../../domain/records/changes';
 import { expect, test } from '../support/browser/fixtures';
@@ -131,4 +132,39 @@ test('writing, offline and moderated posts', async ({ app, sample, capture }) =>
   await app.press('Back');
   await app.press('News', 'tab');
   await capture('community-news-offline');
+});
+
+test('failed, empty and loading lists', async ({ app, sample, capture }) => {
+  await app.signIn(sample.firm.owner);
+  await app.setDevSettings({ communityMode: 'failing' });
+  await app.openTab('Community');
+  await expect(app.getText('Couldn’t load the forum')).toBeVisible();
+  await capture('community-forum-failed');
+
+  await app.setDevSettings({ communityMode: 'empty' });
+  await app.press('Retry');
+  await expect(app.getText('No posts yet')).toBeVisible();
+  await capture('community-forum-empty');
+  await app.press('News', 'tab');
+  await expect(app.getText('No news yet')).toBeVisible();
+  await capture('community-news-empty');
+
+  await app.setDevSettings({ communityMode: 'slow' });
+  await app.press('Learning', 'tab');
+  await capture('community-loading');
+});
+
+test('a reply that the server refuses', async ({ app, sample, capture }) => {
+  await openCommunity(app, sample.firm.owner);
+  await app.press('Reply to T. Okafor');
+  await app.press('I agree');
+  await app.setDevSettings({ isOffline: true });
+  await app.fill('Your reply', 'Try a reclamation yard, and take a brick with you.');
+  await app.press('Post reply');
+  await withAdminFirestore((firestore) => deleteDoc(doc(firestore, 'forumPosts/sample-thread-2')));
+
+  await app.setDevSettings({ isOffline: false });
+
+  await expect(app.getText('Not synced')).toBeVisible();
+  await capture('community-reply-not-synced');
 });
