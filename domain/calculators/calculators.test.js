@@ -131,7 +131,7 @@ test('a saved entry that is not usable falls back to the default', () => {
 });
 
 test('the company’s own trades come first', () => {
-  const tradeIds = listCalculatorGroups(['plumbing', 'masonry']).map((group) => group.tradeId);
+  const tradeIds = listCalculatorGroups(['plumbing', 'masonry']).map((group) => group.trade.id);
   expect(tradeIds).toEqual(['masonry', 'plumbing', 'electrical', 'carpentry', 'painting']);
 });
 

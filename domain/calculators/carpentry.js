@@ -34,7 +34,7 @@ export const stairRise = {
   title: 'Stair rise',
   summary: 'Equal risers, total run and pitch',
   icon: 'stats-chart-outline',
-  note: 'Measure from finished floor to finished floor. Check the result against your building rules.',
+  note: 'Measure from finished floor to finished floor, and the tread from nosing to nosing. Check the result against your building rules.',
   inputs: [
     { name: 'totalHeight', label: 'Total height', measure: 'shortLength', isFullWidth: true },
     { name: 'riserCount', label: 'Number of risers', measure: 'count', isInteger: true },

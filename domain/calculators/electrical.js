@@ -132,7 +132,7 @@ export const threePhaseCurrent = {
   title: 'Three-phase current',
   summary: 'Amps per line for a balanced load',
   icon: 'pulse-outline',
-  note: 'Use the power drawn. A motor’s plate gives shaft power, so divide that by its efficiency.',
+  note: 'Line voltage is between two phases. Use the power drawn. A motor’s plate gives shaft power, so divide that by its efficiency.',
   inputs: [
     { name: 'load', label: 'Load', measure: 'load', isFullWidth: true },
     {

@@ -1,4 +1,5 @@
 import { sortItems } from '../../utils/collections';
+import { TRADES } from '../trades';
 import { rafterLength, stairRise, timberVolume } from './carpentry';
 import { ohmsLaw, threePhaseCurrent, voltageDrop } from './electrical';
 import { bricks, concreteVolume } from './masonry';
@@ -16,19 +17,25 @@ import { drainFall, pipeVolume } from './plumbing';
  * - `calculate(values)`: the formula, from base units to base units.
  * - `describe(valuesAndOutputs, formatter)`: `{ figures, detail, working, material }`.
  */
-const GROUPS = [
-  { tradeId: 'electrical', calculators: [ohmsLaw, voltageDrop, threePhaseCurrent] },
-  { tradeId: 'carpentry', calculators: [timberVolume, stairRise, rafterLength] },
-  { tradeId: 'masonry', calculators: [bricks, concreteVolume] },
-  { tradeId: 'painting', calculators: [paint, roomPaint, wallpaper] },
-  { tradeId: 'plumbing', calculators: [pipeVolume, drainFall] },
-];
+const CALCULATORS_BY_TRADE = {
+  electrical: [ohmsLaw, voltageDrop, threePhaseCurrent],
+  carpentry: [timberVolume, stairRise, rafterLength],
+  masonry: [bricks, concreteVolume],
+  painting: [paint, roomPaint, wallpaper],
+  plumbing: [pipeVolume, drainFall],
+};
 
 export const CALCULATORS = Object.fromEntries(
-  GROUPS.flatMap((group) => group.calculators).map((calculator) => [calculator.id, calculator]),
+  Object.values(CALCULATORS_BY_TRADE)
+    .flat()
+    .map((calculator) => [calculator.id, calculator]),
 );
 
-/** The five trade groups, those in `ownTradeIds` first. */
+/** `{ trade, calculators }` for each trade that has calculators, those in `ownTradeIds` first. */
 export function listCalculatorGroups(ownTradeIds) {
-  return sortItems(GROUPS, (group) => (ownTradeIds.includes(group.tradeId) ? 0 : 1));
+  const trades = TRADES.filter(({ id }) => id in CALCULATORS_BY_TRADE);
+  return sortItems(trades, ({ id }) => (ownTradeIds.includes(id) ? 0 : 1)).map((trade) => ({
+    trade,
+    calculators: CALCULATORS_BY_TRADE[trade.id],
+  }));
 }

@@ -36,12 +36,12 @@ export const roomPaint = {
   title: 'Paint for a room',
   summary: 'From its sizes, less doors and windows',
   icon: 'brush-outline',
-  note: paint.note,
+  note: `Openings is the total area of doors and windows. ${paint.note}`,
   inputs: [
     { name: 'length', label: 'Room length', measure: 'length' },
     { name: 'width', label: 'Room width', measure: 'length' },
     { name: 'height', label: 'Wall height', measure: 'length' },
-    { name: 'openingArea', label: 'Doors and windows', measure: 'area', allowsZero: true },
+    { name: 'openingArea', label: 'Openings', measure: 'area', allowsZero: true },
     ...COAT_INPUTS,
     {
       name: 'includesCeiling',

@@ -33,8 +33,8 @@ function QuantityFields({ form, unit }) {
           form={form}
           name="unitPrice"
           label="Unit price"
+          hint="Optional"
           suffix={currency}
-          placeholder="Optional"
           style={styles.half}
         />
       )}
@@ -94,7 +94,7 @@ export default function AddToProjectSheet({ material, onClose }) {
         <EmptyState
           icon="map-outline"
           title="No open projects"
-          message="Add a job on the Map tab, then come back. Your figures stay here."
+          message="Add a project on the Map tab, then come back. Your figures stay here."
         />
       </Sheet>
     );

@@ -7,27 +7,18 @@ import ScrollContent from '../../../components/ScrollContent';
 import Section from '../../../components/Section';
 import { SPACING } from '../../../constants/layout';
 import { listCalculatorGroups } from '../../../domain/calculators';
-import { getTradeLabel } from '../../../domain/trades';
 import { useCompany } from '../../../hooks/useRecords';
-
-const TRADE_TONES = {
-  electrical: 'yellow',
-  carpentry: 'orange',
-  masonry: 'red',
-  painting: 'purple',
-  plumbing: 'blue',
-};
 
 export default function CalculatorGroups() {
   const navigation = useNavigation();
   const ownTradeIds = useCompany()?.trades ?? [];
   return (
     <ScrollContent gap="sm" contentStyle={styles.content}>
-      {listCalculatorGroups(ownTradeIds).map(({ tradeId, calculators }) => (
+      {listCalculatorGroups(ownTradeIds).map(({ trade, calculators }) => (
         <Section
-          key={tradeId}
-          title={getTradeLabel(tradeId)}
-          detail={ownTradeIds.includes(tradeId) && 'Your trade'}
+          key={trade.id}
+          title={trade.label}
+          detail={ownTradeIds.includes(trade.id) && 'Your trade'}
         >
           <Card>
             {calculators.map(({ id, title, summary, icon }) => (
@@ -35,7 +26,7 @@ export default function CalculatorGroups() {
                 key={id}
                 title={title}
                 subtitle={summary}
-                leading={<IconTile icon={icon} tone={TRADE_TONES[tradeId]} />}
+                leading={<IconTile icon={icon} tone={trade.tone} />}
                 hasChevron
                 onPress={() => navigation.navigate('Calculator', { calculatorId: id })}
               />

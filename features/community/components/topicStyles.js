@@ -1,18 +1,9 @@
 import { findTopicTrade } from '../../../domain/articles';
 
-const TRADE_TONES = {
-  electrical: 'yellow',
-  carpentry: 'orange',
-  masonry: 'red',
-  painting: 'purple',
-  plumbing: 'blue',
-  general: 'grey',
-};
+const OTHER_TOPIC_STYLE = { icon: 'briefcase-outline', tone: 'green' };
 
 /** The `icon` and `tone` of an article's topic. */
 export function getTopicStyle(topic) {
-  const trade = findTopicTrade(topic);
-  return trade
-    ? { icon: trade.icon, tone: TRADE_TONES[trade.id] }
-    : { icon: 'briefcase-outline', tone: 'green' };
+  const { icon, tone } = findTopicTrade(topic) ?? OTHER_TOPIC_STYLE;
+  return { icon, tone };
 }
