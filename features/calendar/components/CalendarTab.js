@@ -57,7 +57,7 @@ export default function CalendarTab() {
 
   const header = (
     <>
-      <TabHeader title={formatDate(selectedDate, 'monthYear')}>
+      <TabHeader title={isMonthView ? formatDate(selectedDate, 'monthYear') : 'Coming up'}>
         {canAddEvent && <IconButton icon="add" label="New event" size={26} onPress={addEvent} />}
       </TabHeader>
       <Row gap="xs">

@@ -1,26 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/IconButton';
-import TextButton from '../../../components/TextButton';
 import { SPACING } from '../../../constants/layout';
+
+function ControlButton(props) {
+  return <IconButton size={20} color="secondary" {...props} />;
+}
 
 export default function MonthControls({ onShowToday, onShiftMonth }) {
   return (
     <View style={styles.controls}>
-      {onShowToday && <TextButton label="Today" onPress={onShowToday} />}
-      <IconButton
-        icon="chevron-back"
-        label="Previous month"
-        size={20}
-        color="secondary"
-        onPress={() => onShiftMonth(-1)}
-      />
-      <IconButton
-        icon="chevron-forward"
-        label="Next month"
-        size={20}
-        color="secondary"
-        onPress={() => onShiftMonth(1)}
-      />
+      {onShowToday && (
+        <ControlButton icon="today-outline" label="Today" color="accent" onPress={onShowToday} />
+      )}
+      <ControlButton icon="chevron-back" label="Previous month" onPress={() => onShiftMonth(-1)} />
+      <ControlButton icon="chevron-forward" label="Next month" onPress={() => onShiftMonth(1)} />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-// The package's index also loads its agenda, timeline and list components.
-import Calendar from 'react-native-calendars/src/calendar';
+import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Text from '../../../components/Text';
 import { COLORS } from '../../../constants/colors';

@@ -1,7 +1,9 @@
 import { getEventDates } from '../../../domain/events';
+import { selectProjectStage } from '../../../domain/projectProgress';
 import { selectRecords, selectTable } from '../../../domain/records/selectors';
 import { isProjectActive } from '../../../domain/stages';
 import { indexNewestUpdates } from '../../../domain/statusUpdates';
+import { toDateString } from '../../../utils/dates';
 import { memoizeByReference } from '../../../utils/memoizeByReference';
 
 // An entry is `{ id, kind, record, projectId, firstDate, lastDate }`, plus `isDone` on a
@@ -57,9 +59,15 @@ const listBookingEntries = memoizeByReference((bookings) =>
   bookings.map((booking) => createEntry('booking', booking, booking.from, booking.to)),
 );
 
+/** The project form starts with today's date, which plans nothing until the quote is accepted. */
+const hasPlannedStart = (state, project) =>
+  selectProjectStage(state, project) !== 'quoting' ||
+  project.startDate !== toDateString(project.createdAt);
+
 function listActiveProjectEntries(state, project) {
   const getRecords = (collection) => selectRecords(state, collection, project.id);
-  return [createEntry('projectStart', project, project.startDate)].concat(
+  return [].concat(
+    hasPlannedStart(state, project) ? createEntry('projectStart', project, project.startDate) : [],
     project.dueDate ? createEntry('projectDue', project, project.dueDate) : [],
     listEventEntries(getRecords('events')),
     listTaskEntries(getRecords('tasks'))(selectTable(state, 'statusUpdates', project.id)),
@@ -71,14 +79,15 @@ function listActiveProjectEntries(state, project) {
 /** Every calendar entry, unordered. A closed project keeps only the events that have not ended. */
 export function selectCalendarEntries(state, currentDate) {
   const projects = selectTable(state, 'projects');
-  const projectEntries = Object.keys(state.partitions).flatMap((id) => {
+  const projectEntries = Object.keys(state.partitions).map((id) => {
     const project = projects[id];
     if (!project || project.deleted) return [];
     if (isProjectActive(project)) return listActiveProjectEntries(state, project);
     const entries = listEventEntries(selectRecords(state, 'events', id));
     return entries.filter((entry) => entry.lastDate >= currentDate);
   });
-  return listEventEntries(selectRecords(state, 'events')).concat(projectEntries);
+  // `concat` copies whole arrays, where `flatMap` visits each entry.
+  return listEventEntries(selectRecords(state, 'events')).concat(...projectEntries);
 }
 
 export function isEntryOverdue(entry, currentDate) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createLocalWorkspace } from '../../../tests/support/createLocalWorkspace';
-import { addDaysToDate } from '../../../utils/dates';
+import { relaunchWorkspace } from '../../../tests/support/relaunchWorkspace';
+import { addDaysToDate, getCurrentDate } from '../../../utils/dates';
 import { setTaskStatus } from '../../tasks/services/taskCommands';
 import { selectCalendarEntries } from './calendarEntries';
 import { addMonths, buildAgenda, listDayEntries, summarizeMonth } from './calendarViews';
@@ -35,6 +36,7 @@ describe('entries', () => {
   test('a day lists every kind of dated record', async () => {
     const date = CURRENT_DATE;
     const { add, addTask, addAllDayEvent, getEntries } = await createScenario({
+      stage: 'planning',
       startDate: date,
       dueDate: date,
     });
@@ -84,6 +86,24 @@ describe('entries', () => {
     await addAllDayEvent('Handover', '2027-01-05');
     await addAllDayEvent('Return visit', '2027-02-01');
     expect(listTitles(getEntries())).toEqual(['Return visit']);
+  });
+
+  test('an event under way on a closed project is still listed after a relaunch', async () => {
+    const date = getCurrentDate();
+    const { workspace, addAllDayEvent } = await createScenario({ stage: 'closed' });
+    await addAllDayEvent('Snagging', addDaysToDate(date, -2), { end: Date.parse(date) });
+    const { store } = await relaunchWorkspace(workspace);
+    expect(listTitles(selectCalendarEntries(store.getState(), date))).toEqual(['Snagging']);
+  });
+
+  test.each([
+    ['quoting', 0, []],
+    ['quoting', 7, ['projectStart']],
+    ['planning', 0, ['projectStart']],
+  ])('a new project in %s that starts in %d days lists %j', async (stage, dayCount, expected) => {
+    const startDate = addDaysToDate(getCurrentDate(), dayCount);
+    const { getEntries } = await createScenario({ stage, startDate });
+    expect(listKinds(getEntries())).toEqual(expected);
   });
 });
 

@@ -1,6 +1,7 @@
 import { toStoredPeriod } from '../../../domain/events';
 import { createRecord, deleteRecord, updateRecord } from '../../../domain/records/changes';
 import { selectIsOwner, selectRecord } from '../../../domain/records/selectors';
+import { isProjectActive } from '../../../domain/stages';
 import { pickFields } from '../../../utils/collections';
 import { UserError } from '../../../utils/UserError';
 
@@ -8,7 +9,8 @@ const PERIOD_FIELD_NAMES = ['start', 'end', 'allDay'];
 const CONTENT_FIELD_NAMES = ['title', 'notes', ...PERIOD_FIELD_NAMES];
 
 function checkProject(state, projectId) {
-  const isAllowed = projectId ? selectRecord(state, 'projects', projectId) : selectIsOwner(state);
+  const project = selectRecord(state, 'projects', projectId);
+  const isAllowed = projectId ? project && isProjectActive(project) : selectIsOwner(state);
   if (!isAllowed) throw new UserError('Choose one of your current projects for this event.');
 }
 

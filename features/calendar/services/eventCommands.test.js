@@ -85,3 +85,11 @@ test.each([
   const result = createEventSchema({ isOwner: true }).safeParse({ ...VALUES, ...fields });
   expect(result.success).toBe(expected);
 });
+
+test('a closed project takes no new event', async () => {
+  const workspace = await createLocalWorkspace();
+  const project = await workspace.receiveProject({ stage: 'closed' });
+  await expect(addEvent(workspace, { ...VALUES, projectId: project.id })).rejects.toThrow(
+    'Choose one of your current projects',
+  );
+});
