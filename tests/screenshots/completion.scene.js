@@ -41,6 +41,14 @@ test('handing over and closing', async ({ app, page, sample, capture }) => {
   await app.press('Close project');
   await app.press('Certificates handed over', 'checkbox');
   await capture('completion-ready');
+
+  const { firm, crew, projects } = sample;
+  const runningEntry = { projectId: projects.shopLighting.id, start: Date.now(), end: null };
+  firm.add('timeEntries', runningEntry, { author: crew[0] });
+  await firm.save();
+  await app.setDevSettings({ isOffline: false });
+  await expect(app.getText(/still has a timer running/)).toBeVisible();
+  await capture('completion-ready-warning');
 });
 
 test('a closed project, and deleting', async ({ app, sample, capture }) => {

@@ -37,8 +37,7 @@ export default function ArticleReader({ article }) {
   const { openUrl } = useContactActions();
   return (
     <>
-      {/* Focusable, so that a hardware keyboard can scroll text that has no controls. */}
-      <ScrollContent tabIndex={0}>
+      <ScrollContent>
         <ArticleByline article={article} />
         <Text variant="tabTitle" role="heading" selectable>
           {article.title}

@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import VirtualList from '../../../components/VirtualList';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import ListPlaceholder from './ListPlaceholder';
 import OutdatedListNotice from './OutdatedListNotice';
 
 const getItemKey = (item) => item.id;
-// FlashList's default would leave a new post at the top off-screen.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** One card per item of a `useCachedList` list, with its states. Other props go to FlashList. */
 export default function PagedList({ list, renderCard, header, noun, emptyState, ...props }) {
@@ -24,7 +22,7 @@ export default function PagedList({ list, renderCard, header, noun, emptyState, 
     </View>
   ) : null;
   return (
-    <FlashList
+    <VirtualList
       data={list.items}
       keyExtractor={getItemKey}
       renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
@@ -38,7 +36,6 @@ export default function PagedList({ list, renderCard, header, noun, emptyState, 
       ListFooterComponent={footer}
       onEndReached={list.loadMore}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       {...props}
     />
   );

@@ -4,12 +4,14 @@ import Card from '../../../components/Card';
 import CheckButton from '../../../components/CheckButton';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
+import Notice from '../../../components/Notice';
 import Sheet from '../../../components/sheets/Sheet';
 import Text from '../../../components/Text';
 import { selectCloseBlockers } from '../../../domain/handover';
 import { useCommand } from '../../../hooks/useCommand';
 import { useStableSelector } from '../../../hooks/useRecords';
 import { toggleChecklistItem } from '../../checklists/services/checklistCommands';
+import { selectCloseWarnings } from '../services/closeWarnings';
 
 const COUNT_WORDS = { 1: 'One', 2: 'Two', 3: 'Three', 4: 'Four', 5: 'Five', 6: 'Six' };
 
@@ -48,12 +50,14 @@ export default function CloseProjectSheet({
   };
 
   if (blockerCount === 0) {
+    const warnings = selectCloseWarnings(state, project.id);
     return (
       <Sheet title="Ready to close" icon="checkmark-circle-outline" tone="green" onClose={onClose}>
         <Text color="secondary">
           The project becomes read-only for you and your crew. You can still share its PDFs, and
           reopen it later.
         </Text>
+        {warnings.length > 0 && <Notice kind="warning" message={warnings.join('\n')} />}
         <Button label="Close project" variant="success" onPress={closeThen(onConfirm)} />
       </Sheet>
     );

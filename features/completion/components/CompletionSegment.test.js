@@ -26,6 +26,12 @@ async function renderSegment({ stage = 'completion', otherProjectCount = 0, ...o
   return workspace;
 }
 
+/** The stack starts its transition on the frame after a press that navigates. */
+async function navigateBy(controlName) {
+  await pressControl(controlName);
+  await act(() => new Promise(requestAnimationFrame));
+}
+
 test('the missing-feedback row opens the feedback form', async () => {
   await renderSegment();
   await pressControl('Close project');
@@ -52,22 +58,22 @@ test('ticking the last missing item in the sheet offers to close', async () => {
 
 test('a sign-off needs a signature', async () => {
   await renderSegment();
-  await pressControl(/^Client sign-off/);
+  await navigateBy(/^Client sign-off/);
   await pressControl('Save sign-off');
   expect(screen.getByText('Sign in the box above.')).toBeOnTheScreen();
 });
 
 test('a saved sign-off shows its signature', async () => {
   await renderSegment();
-  await pressControl(/^Client sign-off/);
+  await navigateBy(/^Client sign-off/);
   await act(async () => fireEvent(screen.getByTestId('signature-pad'), 'change', 'iVBORw0K'));
-  await pressControl('Save sign-off');
+  await navigateBy('Save sign-off');
   expect(await screen.findByLabelText('Client’s signature')).toBeOnTheScreen();
 });
 
 test('the handover PDF is shared under the project’s name', async () => {
   const { services } = await renderSegment();
-  await pressControl(/^Handover PDF/);
+  await navigateBy(/^Handover PDF/);
   await screen.findByRole('button', { name: 'Share PDF', disabled: false });
   await pressControl('Share PDF');
   expect(services.device.sharing.shareFile.mock.calls[0][1].title).toBe('Handover Kitchen rewire');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Footer from '../../../components/Footer';
 import SectionHeader from '../../../components/SectionHeader';
+import VirtualList from '../../../components/VirtualList';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import { selectCandidatePhotos, selectHandoverPhotos } from '../../../domain/handover';
 import { useCommand } from '../../../hooks/useCommand';
@@ -61,7 +61,7 @@ export default function HandoverPhotoPicker({ project }) {
           action={chosenPhotos.length === 0 ? chooseAction : clearAction}
         />
       </View>
-      <FlashList
+      <VirtualList
         data={photos}
         extraData={chosenPhotos}
         numColumns={COLUMN_COUNT}

@@ -15,7 +15,7 @@ function describeMissingMedia({ missingPhotoCount, isSignatureMissing }) {
   ].filter(Boolean);
   return (
     names.length > 0 &&
-    `Left out because it isn’t on this phone yet: ${names.join(' and ')}. Connect to include it.`
+    `Not on this phone yet, so left out: ${names.join(' and ')}. Connect and try again.`
   );
 }
 
