@@ -603,25 +603,22 @@ service cloud.firestore {
       let changedGroups = getChangedGroups();
       return isUser(data.authorId)
         && data.serverUpdatedAt == request.time
-        && changedGroups.hasOnly(['deletion', 'content'])
+        && changedGroups.hasOnly(['content'])
         && (resource != null
           ? changedKeys.hasOnly(['deleted', 'title', 'body', 'fieldGroupUpdatedAt', 'serverUpdatedAt'])
           : changedKeys.hasOnly(['deleted', 'title', 'body', 'fieldGroupUpdatedAt', 'serverUpdatedAt', 'threadId', 'authorName', 'postedAt', 'hidden', 'reportCount', 'authorId', 'createdAt'])
-            && changedGroups.hasAll(['deletion', 'content'])
+            && changedGroups.hasAll(['content'])
             && data.createdAt is int
             && (data.threadId == null || isText(data.threadId, 1, 200))
             && isText(data.authorName, 1, 120)
             && data.hidden is bool
             && data.reportCount is int && data.reportCount >= 0)
-        && ('deletion' in changedGroups
-          ? isGroupNewer('deletion')
-            && data.deleted is bool
-          : !changedKeys.hasAny(['deleted']))
         && ('content' in changedGroups
           ? isGroupNewer('content')
+            && data.deleted is bool
             && isText(data.title, 0, 150)
             && isText(data.body, 0, 5000)
-          : !changedKeys.hasAny(['title', 'body']));
+          : !changedKeys.hasAny(['deleted', 'title', 'body']));
     }
 
     function isValidMaterialItemsWrite(changedKeys) {

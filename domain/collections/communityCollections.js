@@ -7,6 +7,7 @@ import { defineCollection } from './defineCollection';
 export const forumPosts = defineCollection({
   readers: 'self',
   ownerField: 'authorId',
+  isDeletable: false,
   getPath: ({ id }) => `forumPosts/${id}`,
   serverTimeFields: ['postedAt'],
   userNameFields: ['authorName'],
@@ -20,7 +21,9 @@ export const forumPosts = defineCollection({
     reportCount: z.int().min(0).default(0),
   },
   groups: {
+    // Holds `deleted` too, so that no merge yields a deleted post with text, which the rules refuse.
     content: {
+      deleted: z.boolean().default(false),
       title: field.optionalText(MAX_TITLE_LENGTH),
       body: field.optionalText(MAX_BODY_LENGTH),
     },

@@ -123,6 +123,34 @@ test('editing, deleting and restoring a hidden post leaves it hidden', async () 
   expect(await readPost(post)).toMatchObject({ body: 'Reworded', deleted: false, hidden: true });
 });
 
+test('an offline deletion yields to a later edit from another phone', async () => {
+  const post = addPostBy(firm, author);
+  const offlinePhone = await openWorkspaceOf(author);
+  const onlinePhone = await openSyncedWorkspace(author);
+  offlinePhone.settings.setState({ isOffline: true });
+  await deletePost(offlinePhone, post);
+  const deletionTime = Date.now();
+  await waitUntil(() => Date.now() > deletionTime);
+  await updatePost(onlinePhone, post, { body: 'Reworded' });
+  await waitUntilSynced(onlinePhone);
+
+  offlinePhone.settings.setState({ isOffline: false });
+
+  await expectOutboxAccepted(offlinePhone);
+  expect(await readPost(post)).toMatchObject({ deleted: false, body: 'Reworded' });
+});
+
+test('saving an edit brings back a post that was deleted while the form was open', async () => {
+  const post = addPostBy(firm, author, { title: 'Title' });
+  const workspace = await openWorkspaceOf(author);
+  await deletePost(workspace, post);
+
+  await updatePost(workspace, post, { body: 'Reworded' });
+
+  await expectOutboxAccepted(workspace);
+  expect(await readPost(post)).toMatchObject({ deleted: false, title: 'Title', body: 'Reworded' });
+});
+
 test('a second report from the user’s other phone is not a failure', async () => {
   const post = addPostBy(firm, author);
   const firstPhone = await openWorkspaceOf(reader);

@@ -1,5 +1,5 @@
 import { createRecord, updateRecord } from '../../../domain/records/changes';
-import { selectUser } from '../../../domain/records/selectors';
+import { selectRecord, selectUser } from '../../../domain/records/selectors';
 
 const LABEL_EXCERPT_LENGTH = 40;
 
@@ -30,10 +30,14 @@ export function createPost({ store }, fields) {
   }));
 }
 
+/** Brings the post back if another device deleted it while the form was open. */
 export function updatePost({ store }, post, content) {
-  return store.commit({
-    label: `Edit post ${describePost(post)}`,
-    changes: [updateRecord('forumPosts', post, content)],
+  return store.commit((state) => {
+    const { title, body } = selectRecord(state, 'forumPosts', post.id) ?? post;
+    return {
+      label: `Edit post ${describePost(post)}`,
+      changes: [updateRecord('forumPosts', post, { deleted: false, title, body, ...content })],
+    };
   });
 }
 
