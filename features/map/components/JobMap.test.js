@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deleteRecord } from '../../../domain/records/changes';
+import { selectCompany } from '../../../domain/records/selectors';
+import { applySnapshot } from '../../../services/sync/applySnapshot';
 import { registerCleanup } from '../../../tests/support/cleanup';
 import { COLLABORATOR_ID } from '../../../tests/support/createLocalWorkspace';
 import { createTestDevice } from '../../../tests/support/device/createTestDevice';
@@ -182,6 +184,20 @@ test('a long press at the free plan’s limit opens the upgrade sheet', async ()
   await act(async () => fireEvent(screen.getByTestId('map'), 'longPress', { lat: 51, lng: -2 }));
 
   expect(await screen.findByRole('heading', { name: 'Upgrade to Pro' })).toBeOnTheScreen();
+});
+
+test('an owner whose projects have not downloaded is not told to add a first one', async () => {
+  const { store, sync } = await renderMap({ projects: [] });
+  const company = {
+    ...selectCompany(store.getState()),
+    activeProjectIds: ['project-1'],
+    serverUpdatedAt: Date.now() + 1,
+  };
+  await act(() => applySnapshot(store, { collection: 'companies', records: [company] }));
+
+  act(() => sync.status.setState({ isLive: false, isOffline: true }));
+
+  expect(screen.getByText('Your jobs aren’t on this phone yet')).toBeOnTheScreen();
 });
 
 test('a collaborator without jobs is told to wait for one, and cannot add any', async () => {

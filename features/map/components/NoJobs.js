@@ -3,11 +3,19 @@ import EmptyState from '../../../components/EmptyState';
 import SkeletonRows from '../../../components/SkeletonRows';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import { STAGES } from '../../../domain/stages';
-import { useIsOwner } from '../../../hooks/useRecords';
+import { useIsOwner, useStableSelector } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { selectHasMissingProjects } from '../services/jobSelectors';
 
-function describeEmptyList({ search, isOwner, hasMap }) {
+function describeEmptyList({ search, isOwner, hasMap, hasMissingProjects }) {
+  if (!search.hasJobs && hasMissingProjects) {
+    return {
+      icon: 'cloud-download-outline',
+      title: 'Your jobs aren’t on this phone yet',
+      message: 'They download as soon as there’s a connection.',
+    };
+  }
   if (search.hasJobs && search.hasQuery) {
     return {
       icon: 'search-outline',
@@ -43,11 +51,11 @@ function describeEmptyList({ search, isOwner, hasMap }) {
 export default function NoJobs({ search }) {
   const isOwner = useIsOwner();
   const hasMap = useServices().device.MapView !== null;
-  const isConnecting = useSyncStatus(
-    ({ isLive, isOffline, lastSyncedAt }) => !isLive && !isOffline && lastSyncedAt === null,
-  );
+  const hasMissingProjects = useStableSelector(selectHasMissingProjects);
+  const isConnecting = useSyncStatus(({ isLive, isOffline }) => !isLive && !isOffline);
   if (!search.hasJobs && isConnecting) return <SkeletonRows rowCount={2} style={styles.skeleton} />;
-  return <EmptyState {...describeEmptyList({ search, isOwner, hasMap })} style={styles.empty} />;
+  const description = describeEmptyList({ search, isOwner, hasMap, hasMissingProjects });
+  return <EmptyState {...description} style={styles.empty} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,10 @@
 import { selectProjectStage } from '../../../domain/projectProgress';
-import { selectRecords } from '../../../domain/records/selectors';
+import {
+  selectCompany,
+  selectIsOwner,
+  selectRecords,
+  selectTable,
+} from '../../../domain/records/selectors';
 import { isProjectActive } from '../../../domain/stages';
 import { memoizeByReference } from '../../../utils/memoizeByReference';
 
@@ -32,4 +37,11 @@ export function selectActiveJobs(state) {
 
 export function selectClosedJobs(state) {
   return listClosedJobs(selectRecords(state, 'projects'));
+}
+
+/** Whether the owner's company lists an active project that has not reached this device. */
+export function selectHasMissingProjects(state) {
+  const projects = selectTable(state, 'projects');
+  const projectIds = selectCompany(state)?.activeProjectIds ?? [];
+  return selectIsOwner(state) && projectIds.some((id) => !projects[id]);
 }
