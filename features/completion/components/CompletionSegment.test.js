@@ -10,6 +10,8 @@ import {
 import { pressControl } from '../../../tests/support/userActions';
 import CompletionSegment from './CompletionSegment';
 
+const waitForFrame = () => new Promise(requestAnimationFrame);
+
 async function renderSegment({ stage = 'completion', otherProjectCount = 0, ...options } = {}) {
   const workspace = await createComponentWorkspace(options);
   const { id: projectId } = await workspace.receiveProject({ stage });
@@ -23,13 +25,9 @@ async function renderSegment({ stage = 'completion', otherProjectCount = 0, ...o
     workspace,
     ownerRoutes,
   );
+  // The stack opens its first screen two frames after mounting, when a short test has ended.
+  await act(() => waitForFrame().then(waitForFrame));
   return workspace;
-}
-
-/** The stack starts its transition on the frame after a press that navigates. */
-async function navigateBy(controlName) {
-  await pressControl(controlName);
-  await act(() => new Promise(requestAnimationFrame));
 }
 
 test('the missing-feedback row opens the feedback form', async () => {
@@ -58,22 +56,22 @@ test('ticking the last missing item in the sheet offers to close', async () => {
 
 test('a sign-off needs a signature', async () => {
   await renderSegment();
-  await navigateBy(/^Client sign-off/);
+  await pressControl(/^Client sign-off/);
   await pressControl('Save sign-off');
   expect(screen.getByText('Sign in the box above.')).toBeOnTheScreen();
 });
 
 test('a saved sign-off shows its signature', async () => {
   await renderSegment();
-  await navigateBy(/^Client sign-off/);
+  await pressControl(/^Client sign-off/);
   await act(async () => fireEvent(screen.getByTestId('signature-pad'), 'change', 'iVBORw0K'));
-  await navigateBy('Save sign-off');
+  await pressControl('Save sign-off');
   expect(await screen.findByLabelText('Client’s signature')).toBeOnTheScreen();
 });
 
 test('the handover PDF is shared under the project’s name', async () => {
   const { services } = await renderSegment();
-  await navigateBy(/^Handover PDF/);
+  await pressControl(/^Handover PDF/);
   await screen.findByRole('button', { name: 'Share PDF', disabled: false });
   await pressControl('Share PDF');
   expect(services.device.sharing.shareFile.mock.calls[0][1].title).toBe('Handover Kitchen rewire');
