@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectRecords } from '../../../domain/records/selectors';
 import { ownerRoutes } from '../../../navigation/routes/quoteRoutes';
+import { registerCleanup } from '../../../tests/support/cleanup';
 import { createTestDevice } from '../../../tests/support/device/createTestDevice';
-import { confirmOutbox, createLocalQuote } from '../../../tests/support/quoteFixtures';
+import { CABLE, confirmOutbox, createLocalQuote } from '../../../tests/support/quoteFixtures';
 import { renderWithWorkspace } from '../../../tests/support/renderWithWorkspace';
 import { fillField, pressControl } from '../../../tests/support/userActions';
 import QuoteReconciler from './QuoteReconciler';
@@ -20,6 +21,7 @@ async function renderQuote({ isSent, stage = 'quoting' } = {}) {
     </>
   );
   await renderWithWorkspace(element, driver.workspace, ownerRoutes);
+  registerCleanup(screen.unmount);
   return { ...driver, device: driver.workspace.services.device };
 }
 
@@ -149,4 +151,15 @@ test('a draft is renumbered when another device’s claim arrives', async () => 
   const claim = { id: 'Q-0001', projectId: 'other-project', quoteId: 'other-quote' };
   await act(() => workspace.receive('quoteNumbers', claim));
   expect(await screen.findByText(/your draft is now Q-0002/)).toBeOnTheScreen();
+});
+
+test('stored totals follow a line from another device once the store is idle', async () => {
+  const { workspace, project, getQuote } = await renderQuote();
+  jest.useFakeTimers();
+  registerCleanup(jest.useRealTimers);
+  act(() => workspace.sync.status.setState({ isLive: true }));
+  const line = { ...CABLE, projectId: project.id, quoteId: getQuote().id, position: 3 };
+  await act(() => workspace.receive('quoteLines', line));
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(getQuote().total).toBe(192);
 });
