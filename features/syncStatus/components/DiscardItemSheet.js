@@ -7,7 +7,8 @@ const MAX_LISTED_COUNT = 5;
 
 function describeDiscard({ entry }, dependentEntries) {
   if (!entry) {
-    const message = 'It’s deleted from this phone and from the project. This can’t be undone.';
+    const message =
+      'It’s deleted from this phone, and from where you added it. This can’t be undone.';
     return { title: 'Discard this upload?', message };
   }
   if (dependentEntries.length === 0) {

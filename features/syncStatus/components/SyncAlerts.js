@@ -6,7 +6,7 @@ import { useToast } from '../../../hooks/useToast';
 import { describeFailedCount } from '../../../services/sync/unsyncedItems';
 
 const RECOVERY_MESSAGE =
-  'Some saved jobs couldn’t be read on this phone. Setout downloads them again when it’s online.';
+  'Some saved projects couldn’t be read on this phone. Setout downloads them again when it’s online.';
 
 /** Shows a toast when a change is refused, and when the cache has to be fetched again. */
 export default function SyncAlerts() {

@@ -8,7 +8,9 @@ import MediaImage from '../../../components/MediaImage';
 import Sheet from '../../../components/sheets/Sheet';
 import Text from '../../../components/Text';
 import { RADII } from '../../../constants/layout';
+import { hasProPlan } from '../../../domain/plans';
 import { useBusyCommand } from '../../../hooks/useBusyCommand';
+import { useCompany } from '../../../hooks/useRecords';
 import { useWorkspace } from '../../../hooks/useSession';
 import { getItemAppearance } from '../services/itemAppearance';
 import { canRetryItem, listItemFiles, shareItemFile } from '../services/syncCommands';
@@ -50,13 +52,14 @@ export default function UnsyncedItemSheet({
   onClose,
 }) {
   const files = listItemFiles(useWorkspace(), item);
+  const isPro = hasProPlan(useCompany());
   return (
     <Sheet title={item.label} {...getItemAppearance(item)} onClose={onClose}>
       {Boolean(caption) && <Text variant="caption">{caption}</Text>}
       <Text color="secondary">{item.explanation}</Text>
       {files.length > 0 && <FileRows files={files} />}
       {canRetryItem(item) && <Button label="Retry" onPress={onRetry} />}
-      {item.cause === 'planLimit' && (
+      {item.cause === 'planLimit' && !isPro && (
         <Button label="See Pro" variant="secondary" onPress={onUpgrade} />
       )}
       {item.state === 'failed' && <Button label="Discard" variant="danger" onPress={onDiscard} />}

@@ -43,9 +43,14 @@ export default function UnsyncedList() {
 
   const getCaption = ({ label, projectTitle, createdAt }) =>
     joinCaption(
-      !label.includes(projectTitle) && projectTitle,
+      projectTitle && !label.includes(projectTitle) && projectTitle,
       createdAt && formatDateTime(createdAt),
     );
+
+  function retryAfterUpgrade() {
+    closeSheet();
+    retry(items.filter((item) => item.cause === 'planLimit'));
+  }
 
   function renderRow(item) {
     const hasProblem = item.state === 'failed' || item.state === 'blocked';
@@ -83,7 +88,9 @@ export default function UnsyncedList() {
       {openItem && sheet.name === 'discard' && (
         <DiscardItemSheet item={openItem} onClose={closeSheet} />
       )}
-      {sheet?.name === 'upgrade' && <UpgradeSheet reason="projects" onClose={closeSheet} />}
+      {sheet?.name === 'upgrade' && (
+        <UpgradeSheet reason="projects" onUpgraded={retryAfterUpgrade} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { SessionContext } from '../../../hooks/useSession';
 import { syncRoutes } from '../../../navigation/routes/syncRoutes';
 import {
@@ -41,6 +41,22 @@ describe('Sync status', () => {
     await pressControl('Retry');
 
     expect(getOutbox()[0].failure).toBeNull();
+  });
+
+  test('upgrading retries a project that was over the limit', async () => {
+    workspace = await createComponentWorkspace({
+      plan: 'free',
+      backend: { callFunction: async () => undefined },
+    });
+    await commitProject(workspace);
+    await failFirstEntry('planLimit');
+    await renderSyncStatus();
+
+    await pressControl(/Add project/);
+    await pressControl('See Pro');
+    await pressControl('Subscribe to Pro');
+
+    await waitFor(() => expect(getOutbox()[0].failure).toBeNull());
   });
 
   test('Discard names the dependent changes before it removes them', async () => {

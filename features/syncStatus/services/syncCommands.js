@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '../../../domain/collections';
 import { updateRecord } from '../../../domain/records/changes';
+import { selectCompany } from '../../../domain/records/selectors';
 import { getPrimaryKey, hasMediaKey, selectMediaRecord } from '../../../services/media/uploadJobs';
 import { partitionByDependence } from '../../../services/sync/entryDependencies';
 import { splitFileName } from '../../files/services/fileTypes';
@@ -58,18 +59,21 @@ async function discardEntry({ store, media }, entry) {
   await store.discardEntries([entry]);
 }
 
-/** Without its file the record would show as pending on every phone, so it goes too. */
+/** Without its file a record would show as pending on every phone, so its use of `key` goes too. */
+function listDetachChanges(state, key) {
+  const company = selectCompany(state);
+  if (company?.logoKey === key) return [updateRecord('companies', company, { logoKey: null })];
+  const { collection, record } = selectMediaRecord(state, key) ?? {};
+  if (!record) return [];
+  const fields = COLLECTIONS[collection].fields.deleted ? { deleted: true } : { storageKey: null };
+  return [updateRecord(collection, record, fields)];
+}
+
 async function discardUploads({ store, media }, { id: key, label, jobs }) {
-  await store.commit((state) => {
-    const { collection, record } = selectMediaRecord(state, key) ?? {};
-    const fields = COLLECTIONS[collection]?.fields.deleted
-      ? { deleted: true }
-      : { storageKey: null };
-    return {
-      label: `Discard: ${label}`,
-      changes: record ? [updateRecord(collection, record, fields)] : [],
-    };
-  });
+  await store.commit((state) => ({
+    label: `Discard: ${label}`,
+    changes: listDetachChanges(state, key),
+  }));
   for (const job of jobs) await media.discardUpload(job.key);
 }
 

@@ -1,4 +1,4 @@
-import { selectRecord, selectRecords } from '../../../domain/records/selectors';
+import { selectCompany, selectRecord, selectRecords } from '../../../domain/records/selectors';
 import { countUnsyncedItems, listUnsyncedItems } from '../../../services/sync/unsyncedItems';
 import { createLocalWorkspace } from '../../../tests/support/createLocalWorkspace';
 import {
@@ -8,6 +8,7 @@ import {
   commitUpdate,
 } from '../../../tests/support/sampleCommands';
 import { waitUntil } from '../../../tests/support/waitUntil';
+import { updateCompany } from '../../company/services/companyCommands';
 import { discardItem, listItemFiles, retryItems, shareItemFile } from './syncCommands';
 import { describeItem } from './syncMessages';
 
@@ -96,6 +97,16 @@ describe('discarding', () => {
 
     expect(selectRecords(getState(), 'photos', project.id)).toEqual([]);
     expect(getUploads().jobs).toEqual({});
+  });
+
+  test('a logo’s upload leaves the company without a logo', async () => {
+    const uri = await workspace.services.device.files.writeTemporaryFile('logo.png', 'logo bytes');
+    await updateCompany(workspace, { logo: { uri } });
+    await confirmOutbox();
+
+    await discardItem(workspace, listItems()[0]);
+
+    expect(selectCompany(getState()).logoKey).toBeNull();
   });
 });
 

@@ -26,7 +26,7 @@ const CAUSES = {
   },
   planLimit: {
     reason: 'Over the free plan’s limit',
-    explanation: `The free plan has room for ${FREE_PLAN_LIMITS.activeProjectCount} open projects. Close one or upgrade to Pro, then retry. ${KEPT}`,
+    explanation: `The free plan has room for ${FREE_PLAN_LIMITS.activeProjectCount} active projects. Close one or upgrade to Pro, then retry. ${KEPT}`,
   },
   unreadable: {
     reason: 'Couldn’t be read on this phone',
