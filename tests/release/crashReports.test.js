@@ -30,7 +30,9 @@ async function captureReport(error) {
 
 beforeAll(async () => {
   jest.useFakeTimers({ advanceTimers: true });
-  ['log', 'debug', 'info'].forEach((method) => jest.spyOn(console, method).mockImplementation());
+  ['log', 'debug', 'info', 'warn'].forEach((method) =>
+    jest.spyOn(console, method).mockImplementation(),
+  );
   globalThis.fetch = fetchMock;
   crashReporter = createCrashReporter('0'.repeat(32));
   crashReporter.setUserId('uid-1');

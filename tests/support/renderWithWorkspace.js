@@ -9,6 +9,10 @@ import RouteStack from '../../navigation/RouteStack';
 import { createLocalWorkspace } from './createLocalWorkspace';
 import { createTestDevice } from './device/createTestDevice';
 
+// Captured before any test installs fake timers.
+const { setTimeout: setRealTimeout } = globalThis;
+const waitForFrame = () => new Promise((resolve) => setRealTimeout(resolve));
+
 export function createComponentWorkspace(options) {
   return createLocalWorkspace({ device: createTestDevice(), ...options });
 }
@@ -36,5 +40,6 @@ export async function renderWithWorkspace(element, workspace, routes = {}) {
       </ServicesContext>
     </SafeAreaProvider>,
   );
-  await act(async () => undefined);
+  // The stack opens its first screen two frames after mounting.
+  await act(() => waitForFrame().then(waitForFrame));
 }

@@ -28,7 +28,9 @@ beforeEach(async () => {
 });
 
 test('items added in quick succession go last, in order', async () => {
-  await Promise.all(['Test', 'Label'].map((text) => addChecklistItem(workspace, checklist, { text })));
+  await Promise.all(
+    ['Test', 'Label'].map((text) => addChecklistItem(workspace, checklist, { text })),
+  );
   expect(listItems().map((item) => item.text)).toEqual(['Boxes', 'Cables', 'Test', 'Label']);
 });
 
@@ -68,7 +70,10 @@ test('the overview’s count leaves out the handover checklist', async () => {
 });
 
 test('the overview’s count leaves out a deleted checklist', async () => {
-  await workspace.store.commit({ label: 'Delete', changes: [deleteRecord('checklists', checklist)] });
+  await workspace.store.commit({
+    label: 'Delete',
+    changes: [deleteRecord('checklists', checklist)],
+  });
   expect(getCaption()).toBe('None yet');
 });
 

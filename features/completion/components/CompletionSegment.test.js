@@ -10,8 +10,6 @@ import {
 import { pressControl } from '../../../tests/support/userActions';
 import CompletionSegment from './CompletionSegment';
 
-const waitForFrame = () => new Promise(requestAnimationFrame);
-
 async function renderSegment({ stage = 'completion', otherProjectCount = 0, ...options } = {}) {
   const workspace = await createComponentWorkspace(options);
   const { id: projectId } = await workspace.receiveProject({ stage });
@@ -25,8 +23,7 @@ async function renderSegment({ stage = 'completion', otherProjectCount = 0, ...o
     workspace,
     ownerRoutes,
   );
-  // The stack opens its first screen two frames after mounting, when a short test has ended.
-  await act(() => waitForFrame().then(waitForFrame));
+
   return workspace;
 }
 

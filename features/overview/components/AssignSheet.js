@@ -22,6 +22,7 @@ export default function AssignSheet({ project, onClose }) {
   return (
     <PickerSheet
       title="Who’s on this project?"
+      allowsMultiple
       options={colleagues.map(({ id, name, role }) => ({
         id,
         label: name,
