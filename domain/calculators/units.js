@@ -2,7 +2,7 @@
 
 export const INCH = 0.0254;
 export const INCHES_PER_FOOT = 12;
-export const FOOT = INCH * INCHES_PER_FOOT;
+const FOOT = INCH * INCHES_PER_FOOT;
 const LITRE = 0.001;
 const US_GALLON = 231 * INCH ** 3;
 
