@@ -4,6 +4,7 @@ import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import VirtualList from '../../../components/VirtualList';
 import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { formatCount } from '../../../utils/text';
 import JobRow from './JobRow';
 import NoJobs from './NoJobs';
@@ -14,7 +15,8 @@ const getJobId = (job) => job.id;
 /** The results of `search`, inside a MapSheet. */
 export default function JobList({ search, order, position, onOrderChange, onSelect }) {
   const scrollComponent = useBottomSheetScrollableCreator();
-  const { jobs } = search;
+  const { jobs, filter, query } = search;
+  const list = useScrollReset(`${filter}:${order}:${query}`);
   return (
     <>
       {jobs.length > 0 && (
@@ -26,8 +28,7 @@ export default function JobList({ search, order, position, onOrderChange, onSele
         </Row>
       )}
       <VirtualList
-        // A new key returns to the top.
-        key={`${search.filter}:${order}:${search.query}`}
+        ref={list}
         data={jobs}
         keyExtractor={getJobId}
         renderItem={({ item }) => (

@@ -7,6 +7,7 @@ import { PAGE_MARGIN, SPACING } from '../../../constants/layout';
 import { searchItems } from '../../../domain/priceBook';
 import { LINE_KINDS } from '../../../domain/quotes';
 import { useRecords } from '../../../hooks/useRecords';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 
 function listSections(items) {
   return LINE_KINDS.flatMap(({ id, title }) => {
@@ -19,6 +20,7 @@ function listSections(items) {
 export default function ItemSearchList({ renderRow, emptyAction }) {
   const items = useRecords('priceBookItems');
   const [query, setQuery] = useState('');
+  const list = useScrollReset(query);
   const listItems = useMemo(() => listSections(searchItems(items, query)), [items, query]);
 
   if (items.length === 0) {
@@ -41,8 +43,7 @@ export default function ItemSearchList({ renderRow, emptyAction }) {
         style={styles.search}
       />
       <CardList
-        // A new key scrolls to the first match.
-        key={query}
+        ref={list}
         items={listItems}
         renderRow={renderRow}
         contentContainerStyle={styles.list}

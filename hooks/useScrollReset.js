@@ -1,0 +1,10 @@
+import { useEffect, useRef } from 'react';
+
+/** Returns a ref for a VirtualList, which scrolls to its top whenever `resetKey` changes. */
+export function useScrollReset(resetKey) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+  return list;
+}
