@@ -13,6 +13,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testDir: 'tests/screenshots', testMatch: '*.scene.js' },
+    { name: 'scale', testDir: 'tests/scale', testMatch: '*.bench.js' },
   ],
   use: {
     baseURL: `http://localhost:${port}`,
