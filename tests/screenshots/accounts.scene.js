@@ -69,27 +69,24 @@ test('a first sign-in with no signal', async ({ app, capture }) => {
   await capture('account-loading-offline');
 });
 
-test('company details, then recovery from unreadable storage', async ({
-  app,
-  page,
-  sample,
-  capture,
-}) => {
+test('company details', async ({ app, sample, capture }) => {
   await app.signIn(sample.firm.owner);
   await app.openTab('Team');
   await app.press(/^Ashby Electrical/);
   await capture('account-company-details');
   await app.getText('Added to each new quote.').scrollIntoViewIfNeeded();
   await capture('account-company-details-end');
+});
 
+test('recovery from unreadable storage', async ({ app, page, capture }) => {
   await page.addInitScript(() => {
-    Storage.prototype.key = () => {
+    IDBObjectStore.prototype.getAllKeys = () => {
       throw new Error('Storage is unreadable');
     };
     // The dev crash reporter logs, and Expo's error overlay would cover the screen.
     Object.defineProperty(console, 'error', { get: () => console.debug, set: () => undefined });
   });
-  await app.open();
+  await app.signIn(await createAccount());
   await expect(app.getControl('Reopen Setout')).toBeVisible();
   await capture('account-recovery');
 });

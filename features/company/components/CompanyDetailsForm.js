@@ -41,7 +41,7 @@ export default function CompanyDetailsForm({ onSaved }) {
     <FormScreen form={form} title="Company details">
       <LogoField form={form} />
       <CompanyFields form={form} />
-      <Text variant="caption">Quotes you’ve already made keep their currency and tax rate.</Text>
+      <Text variant="caption">Existing quotes keep their currency and tax rate.</Text>
       <Text variant="section" role="heading">
         On your quotes
       </Text>
