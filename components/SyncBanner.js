@@ -8,7 +8,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-function getContent({ isOffline, isStorageFull, waitingCount, failedCount }) {
+function getContent({ isOffline, isDownloading, isStorageFull, waitingCount, failedCount }) {
   const alert = { icon: 'alert-circle-outline', color: 'danger', detail: 'Review' };
   if (isStorageFull) return { ...alert, message: 'This phone is out of storage' };
   if (isOffline) {
@@ -20,13 +20,23 @@ function getContent({ isOffline, isStorageFull, waitingCount, failedCount }) {
       detail,
     };
   }
+  if (isDownloading)
+    return {
+      icon: 'cloud-download-outline',
+      color: 'secondary',
+      message: 'Still downloading – some records are missing',
+    };
   return failedCount > 0 ? { ...alert, message: describeFailedCount(failedCount) } : null;
 }
 
-/** Appears while offline or after a refusal, and opens Sync status. */
+/** Appears while offline, during a long first download or after a refusal, and opens Sync status. */
 export default function SyncBanner({ style }) {
   const navigation = useNavigation();
-  const status = useSyncStatus(({ isOffline, isStorageFull }) => ({ isOffline, isStorageFull }));
+  const status = useSyncStatus(({ isOffline, isDownloading, isStorageFull }) => ({
+    isOffline,
+    isDownloading,
+    isStorageFull,
+  }));
   const content = getContent({ ...status, ...useUnsyncedCounts() });
   if (!content) return null;
   const { icon, color, message, detail } = content;
@@ -56,6 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     borderBottomWidth: 1,
   },
+  secondary: { backgroundColor: COLORS.selectedRow, borderColor: COLORS.border },
   warning: { backgroundColor: COLORS.warningSurface, borderColor: COLORS.warningBorder },
   danger: { backgroundColor: COLORS.dangerSurface, borderColor: COLORS.dangerBorder },
   message: { flex: 1 },

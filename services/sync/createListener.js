@@ -4,7 +4,7 @@ import { downloadInPages, getResumeTime } from './downloadInPages';
 
 /**
  * Keeps one query subscribed and saves what it delivers, resubscribing with backoff after an error.
- * `onStatusChange` receives 'connecting', 'cached', 'live' or 'failed'.
+ * `onStatusChange` receives 'downloading', 'cached', 'live' or 'failed'.
  */
 export function createListener({ query, store, remote, onStatusChange, onError }) {
   let subscription = null;
@@ -37,7 +37,8 @@ export function createListener({ query, store, remote, onStatusChange, onError }
     const current = {};
     const isCurrent = () => subscription === current;
     subscription = current;
-    downloadInPages({ query, store, remote, isCurrent }).then(
+    const onMorePages = () => onStatusChange('downloading');
+    downloadInPages({ query, store, remote, isCurrent, onMorePages }).then(
       () => isCurrent() && subscribe(),
       (error) => handleFailure(current, error),
     );

@@ -2,6 +2,8 @@ import isDeepEqual from 'fast-deep-equal';
 import { createListener } from './createListener';
 import { listSyncQueries } from './queries';
 
+const UNANSWERED_STATUSES = ['connecting', 'downloading', 'cached'];
+
 /** The listeners of one sync scope. `onStatusChange(query, status)` is as in createListener. */
 export function createListenerGroup({ store, remote, onStatusChange, onError }) {
   const listeners = new Map();
@@ -44,6 +46,6 @@ export function createListenerGroup({ store, remote, onStatusChange, onError }) 
     setScope,
     hasStatus,
     /** True once the server has answered every query. A failed one must not block the outbox. */
-    hasPulled: () => hasStatus('live') && !hasStatus('connecting') && !hasStatus('cached'),
+    hasPulled: () => hasStatus('live') && !UNANSWERED_STATUSES.some(hasStatus),
   };
 }

@@ -17,7 +17,7 @@ const DEFECT_CODES = [undefined, 'failed-precondition', 'client-failed'];
 
 /**
  * Syncs `store` with `remote` between `start()` and `stop()`. `status` is a zustand store of
- * `{ isOffline, isLive, hasConfirmedUser, isStorageFull, lastSyncedAt }`.
+ * `{ isOffline, isLive, isDownloading, hasConfirmedUser, isStorageFull, lastSyncedAt }`.
  */
 export function createSyncEngine(options) {
   const {
@@ -30,6 +30,7 @@ export function createSyncEngine(options) {
   const status = createStore(() => ({
     isOffline: false,
     isLive: false,
+    isDownloading: false,
     hasConfirmedUser: false,
     isStorageFull: false,
     lastSyncedAt: null,
@@ -85,6 +86,7 @@ export function createSyncEngine(options) {
     status.setState({
       isOffline: !isConnected || monitor.hasTimedOut(),
       isLive,
+      isDownloading: listeners.hasStatus('downloading'),
       ...(isSynced && { lastSyncedAt: Date.now() }),
       ...(isSynced && !listeners.hasStatus('failed') && { isStorageFull: false }),
     });

@@ -177,6 +177,19 @@ describe('receiving', () => {
     expect(listTitles()).toEqual(['Remote']);
   });
 
+  test('a first download of several pages reports isDownloading until it ends', async () => {
+    ['First', 'Second', 'Third', 'Fourth'].forEach(putTask);
+    await phone.app.store.updateCache((cache) => cache.saveCursors({}));
+    const values = new Set();
+    phone.app.sync.status.subscribe(({ isDownloading }) => values.add(isDownloading));
+
+    phone.app.sync.resync();
+    await advanceTime(1000, 10);
+
+    expect(values).toContain(true);
+    expect(getStatus().isDownloading).toBe(false);
+  });
+
   test('a relaunch asks only for what changed since the saved cursor', async () => {
     putTask('Remote');
     await advanceTime(100);

@@ -12,8 +12,9 @@ export const getResumeTime = (cursor) =>
 /**
  * The first download of an `isPaged` query. A listener delivers nothing until it has everything, so
  * this saves page by page and resumes after an interruption. It sets the query's cursor at the end.
+ * `onMorePages` is called whenever another page is to follow.
  */
-export async function downloadInPages({ query, store, remote, isCurrent }) {
+export async function downloadInPages({ query, store, remote, isCurrent, onMorePages }) {
   const [cursorKey] = query.cursorKeys;
   const progressKey = `${cursorKey}:progress`;
   let newestTime = store.getCursors()[progressKey] ?? EMPTY_CURSOR;
@@ -22,6 +23,7 @@ export async function downloadInPages({ query, store, remote, isCurrent }) {
   do {
     const { records, nextPosition } = await remote.readPage(pageQuery, position);
     position = nextPosition;
+    if (position && isCurrent()) onMorePages?.();
     newestTime = Math.max(newestTime, ...records.map((record) => record.serverUpdatedAt));
     const cursors = { [position ? progressKey : cursorKey]: newestTime };
     await applySnapshot(store, {

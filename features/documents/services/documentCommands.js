@@ -4,7 +4,7 @@ import { getPageSize } from './pageSizes';
 import { renderPage } from './renderPage';
 
 /** iOS cannot print an image from a file URL, so images are inlined. `uri` is a PNG or JPEG file. */
-export async function readImageDataUrl({ services }, uri) {
+async function readImageDataUrl({ services }, uri) {
   const base64 = await services.device.files.readBase64(uri);
   const isPng = base64.startsWith('iVBOR');
   return `data:image/${isPng ? 'png' : 'jpeg'};base64,${base64}`;
@@ -39,7 +39,7 @@ export async function createDocument(workspace, content) {
 }
 
 /** Resolves to a file for `sharePdf`. */
-export async function printDocument({ services }, document) {
+async function printDocument({ services }, document) {
   try {
     return { ...(await services.device.printer.printToFile(document)), title: document.fileName };
   } catch (error) {
@@ -52,7 +52,7 @@ export async function printDocument({ services }, document) {
 }
 
 /** Opens the share sheet. Resolves alike whether the user sent or cancelled. */
-export function sharePdf({ services }, { uri, mime, title }) {
+function sharePdf({ services }, { uri, mime, title }) {
   return services.device.sharing.shareFile(uri, { mime, title });
 }
 

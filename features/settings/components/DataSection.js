@@ -3,21 +3,22 @@ import Card from '../../../components/Card';
 import LinkRow from '../../../components/LinkRow';
 import Section from '../../../components/Section';
 import { useIsOwner } from '../../../hooks/useRecords';
-import { useIsOffline, useUnsyncedCounts } from '../../../hooks/useSyncStatus';
+import { useSyncStatus, useUnsyncedCounts } from '../../../hooks/useSyncStatus';
 import { describeFailedCount } from '../../../services/sync/unsyncedItems';
 import { formatCount } from '../../../utils/text';
 import ExportRow from './ExportRow';
 
-function describeSync({ isOffline, waitingCount, failedCount }) {
+function describeSync({ isOffline, isLive, waitingCount, failedCount }) {
   if (failedCount > 0) return describeFailedCount(failedCount);
   if (waitingCount > 0) return `${formatCount(waitingCount, 'change')} waiting`;
-  return isOffline ? 'Offline, with nothing waiting' : 'Everything is synced';
+  if (isOffline) return 'Offline, with nothing waiting';
+  return isLive ? 'Everything is synced' : 'Syncing…';
 }
 
 export default function DataSection() {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const status = useSyncStatus(({ isOffline, isLive }) => ({ isOffline, isLive }));
   const counts = useUnsyncedCounts();
   return (
     <Section title="Your data">
@@ -25,7 +26,7 @@ export default function DataSection() {
         <LinkRow
           icon="sync-outline"
           title="Sync status"
-          subtitle={describeSync({ isOffline, ...counts })}
+          subtitle={describeSync({ ...status, ...counts })}
           subtitleColor={counts.failedCount > 0 ? 'danger' : 'muted'}
           onPress={() => navigation.navigate('SyncStatus')}
         />
