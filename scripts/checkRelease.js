@@ -2,6 +2,7 @@
 const assert = require('node:assert');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 const { RELEASE_ENVIRONMENT } = require('../tests/support/releaseEnvironment');
 
@@ -34,6 +35,10 @@ function checkPlatform(platform, { bundle, assets }) {
   assert(byteCount <= MAX_BUNDLE_BYTES, `${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
 }
 
+// Metro caches inlined variables, so the placeholders must stay out of the cache of real builds.
+const cacheDirectory = path.join(os.tmpdir(), 'setout-release-check');
+fs.mkdirSync(cacheDirectory, { recursive: true });
+
 execFileSync(
   'expo',
   [
@@ -44,7 +49,7 @@ execFileSync(
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
   ],
   {
-    env: { ...RELEASE_ENVIRONMENT, ...process.env },
+    env: { ...RELEASE_ENVIRONMENT, ...process.env, TMPDIR: cacheDirectory },
     stdio: ['ignore', 'ignore', 'inherit'],
   },
 );

@@ -28,6 +28,8 @@ export default function JobList({ search, order, position, onOrderChange, onSele
         </Row>
       )}
       <VirtualList
+        // Recycled rows keep their place in the view tree, which would leave focus in the old order.
+        key={order}
         ref={list}
         data={jobs}
         keyExtractor={getJobId}
