@@ -74,8 +74,9 @@ async function settlePhones(phones) {
   }
   for (let round = 0; round < MAX_SETTLE_ROUND_COUNT && !phones.every(isSynced); round += 1)
     await advanceTime(10000, 5);
-  // Longer than the longest backoff, so that failed listeners have resubscribed.
-  await advanceTime(150000, 5);
+  // Longer than the longest backoff, so that failed listeners have resubscribed. A step
+  // allows one round trip, and a resumed download needs one for each page.
+  await advanceTime(150000, 100);
 }
 
 /**
