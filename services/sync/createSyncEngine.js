@@ -5,6 +5,7 @@ import { StorageWriteError } from '../storage/createUserStorage';
 import { createListenerGroup } from './createListenerGroup';
 import { createPusher } from './createPusher';
 import { createResponseMonitor } from './createResponseMonitor';
+import { createStallTimer } from './createStallTimer';
 import { listSendableEntries } from './entryDependencies';
 import { selectSyncScope } from './queries';
 
@@ -45,6 +46,7 @@ export function createSyncEngine(options) {
   let resyncTimer = null;
 
   const monitor = createResponseMonitor({ onTimeout: updateStatus, onReconnectDue: resync });
+  const stallTimer = createStallTimer(resync);
   const listeners = createListenerGroup({
     store,
     remote,
@@ -81,12 +83,18 @@ export function createSyncEngine(options) {
   function updateStatus() {
     const hasAnswered = isSendingBacklog || listeners.hasStatus('live');
     monitor.setWaiting(Boolean(unsubscribeCallbacks) && (isPusherWaiting || !hasAnswered));
-    const isLive = listeners.hasPulled() && !monitor.hasTimedOut();
+    const hasPulled = listeners.hasPulled();
+    const isDownloading = listeners.hasStatus('downloading');
+    stallTimer.update({
+      isWaiting: listeners.hasStatus('live') && !hasPulled && !isDownloading,
+      hasPulled,
+    });
+    const isLive = hasPulled && !monitor.hasTimedOut();
     const isSynced = isLive && listSendableEntries(store.getState().outbox).length === 0;
     status.setState({
       isOffline: !isConnected || monitor.hasTimedOut(),
       isLive,
-      isDownloading: listeners.hasStatus('downloading'),
+      isDownloading,
       ...(isSynced && { lastSyncedAt: Date.now() }),
       ...(isSynced && !listeners.hasStatus('failed') && { isStorageFull: false }),
     });

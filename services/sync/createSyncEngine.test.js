@@ -8,6 +8,7 @@ import {
   PROJECT_IDS,
 } from '../../tests/support/simulation/createSimulation';
 import { INITIAL_RECONNECT_DELAY_MS, RESPONSE_TIMEOUT_MS } from './createResponseMonitor';
+import { INITIAL_STALL_TIMEOUT_MS } from './createStallTimer';
 
 const [projectId] = PROJECT_IDS;
 let server;
@@ -188,6 +189,16 @@ describe('receiving', () => {
 
     expect(values).toContain(true);
     expect(getStatus().isDownloading).toBe(false);
+  });
+
+  test('one listener that never gets its answer restarts the connection', async () => {
+    findListener('tasks').onNext({ records: [], isFromCache: true, hasPendingWrites: false });
+    await advanceTime(100);
+    expect(getStatus().isLive).toBe(false);
+
+    await advanceTime(INITIAL_STALL_TIMEOUT_MS + 1000);
+
+    expect(getStatus().isLive).toBe(true);
   });
 
   test('a relaunch asks only for what changed since the saved cursor', async () => {
