@@ -1,4 +1,5 @@
 const { onDocumentCreated } = require('firebase-functions/firestore');
+const { runContendedTransaction } = require('./support/runContendedTransaction');
 const { withServerTime } = require('./support/documents');
 
 const HIDE_REPORT_COUNT = 3;
@@ -8,7 +9,7 @@ const ANONYMOUS_TOMBSTONE = { authorId: null, authorName: '', title: '', body: '
 /** Recounts instead of incrementing, because a trigger is delivered at least once. */
 function recountReports({ firestore }, postId) {
   const reference = firestore.doc(`forumPosts/${postId}`);
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const post = await transaction.get(reference);
     if (!post.exists) return;
     const reports = await transaction.get(reference.collection('reports').count());
@@ -22,7 +23,7 @@ function recountReports({ firestore }, postId) {
 
 async function deletePost(firestore, post) {
   await firestore.recursiveDelete(post.ref.collection('reports'));
-  await firestore.runTransaction(async (transaction) => {
+  await runContendedTransaction(firestore, async (transaction) => {
     const replies = await transaction.get(
       post.ref.parent.where('threadId', '==', post.id).limit(1),
     );

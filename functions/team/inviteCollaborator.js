@@ -3,6 +3,7 @@ const { z } = require('zod');
 const { getOwnedCompany, getProExpiry } = require('../support/access');
 const { parseInput } = require('../support/callable');
 const { withServerTime } = require('../support/documents');
+const { runContendedTransaction } = require('../support/runContendedTransaction');
 const { createInviteMail } = require('./createInviteMail');
 const { createTeamRefusal } = require('./refusals');
 
@@ -22,7 +23,7 @@ function parseEmail(data) {
 /** Creates or refreshes the invite. Every call writes the quota, so concurrent calls serialize. */
 function reserveInvite(firestore, company, { email, inviterName }) {
   const members = company.ref.collection('members');
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const now = Date.now();
     const quota = await transaction.get(company.ref.collection('inviteQuotas').doc('daily'));
     const currentMembers = await transaction.get(
