@@ -4,6 +4,7 @@ const { z } = require('zod');
 const { getOwnedCompany, getProExpiry } = require('./support/access');
 const { createCallable, createRefusal, parseInput } = require('./support/callable');
 const { withServerTime } = require('./support/documents');
+const { runContendedTransaction } = require('./support/runContendedTransaction');
 
 const inputSchema = z.object({ receipt: z.string().min(1).max(100000) });
 
@@ -21,7 +22,7 @@ const createPurchaseRefusal = (reason) =>
 function grantProPlan(firestore, companyReference, { purchaseId, expiresAt }) {
   // A store's id may contain characters that a document id cannot.
   const claimId = createHash('sha256').update(purchaseId).digest('hex');
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const [claim, company] = await transaction.getAll(
       firestore.doc(`purchases/${claimId}`),
       companyReference,

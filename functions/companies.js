@@ -1,6 +1,7 @@
 const { z } = require('zod');
 const { createCallable, parseInput } = require('./support/callable');
 const { createOwnedDocument, joinCompany, withServerTime } = require('./support/documents');
+const { runContendedTransaction } = require('./support/runContendedTransaction');
 
 const TRADE_IDS = ['electrical', 'carpentry', 'masonry', 'painting', 'plumbing', 'general'];
 const COMPANY_GROUPS = [
@@ -41,7 +42,7 @@ const INITIAL_COMPANY_FIELDS = {
 function createCompanyFunctions({ firestore }) {
   const createCompany = createCallable(({ uid, token, data }) => {
     const { ownerName, units, ...details } = parseInput(inputSchema, data);
-    return firestore.runTransaction(async (transaction) => {
+    return runContendedTransaction(firestore, async (transaction) => {
       const user = await transaction.get(firestore.doc(`users/${uid}`));
       // A retry after a lost response must not create a second company.
       if (user.get('companyId')) return { companyId: user.get('companyId') };

@@ -1,6 +1,7 @@
 const { FieldValue, Timestamp } = require('firebase-admin/firestore');
 const { onSchedule } = require('firebase-functions/scheduler');
 const { withServerTime } = require('./support/documents');
+const { runContendedTransaction } = require('./support/runContendedTransaction');
 
 const RETENTION_MS = 30 * 86400000;
 const DELETE_BATCH_SIZE = 400;
@@ -12,7 +13,7 @@ const RETAINED_COLLECTIONS = ['projects', 'quoteNumbers'];
  * so the next run finds an unfinished purge. Resolves to false if the project was just restored.
  */
 function markProjectPurged(firestore, projectReference, cutoffMs) {
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const { ownerId, deletedAt } = (await transaction.get(projectReference)).data() ?? {};
     if (!deletedAt || deletedAt.toMillis() >= cutoffMs) return false;
     const tombstone = { purged: true, deleted: true, assigneeIds: [], ownerId, deletedAt };

@@ -1,13 +1,14 @@
 const { withServerTime } = require('../support/documents');
 const { updateFieldGroups } = require('../team/memberReferences');
 const { endMembership } = require('../team/removeMember');
+const { runContendedTransaction } = require('../support/runContendedTransaction');
 
 const ANONYMOUS_NAME = 'Former member';
 
 /** Removes the member's name and contact details from one company. Their work records stay. */
 function anonymizeMember(memberReference) {
   const company = memberReference.parent.parent;
-  return memberReference.firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(memberReference.firestore, async (transaction) => {
     const [member, profile] = await transaction.getAll(
       memberReference,
       company.collection('memberProfiles').doc(memberReference.id),

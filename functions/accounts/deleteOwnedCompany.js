@@ -1,11 +1,12 @@
 const { detachUser } = require('../team/removeMember');
+const { runContendedTransaction } = require('../support/runContendedTransaction');
 
 /**
  * Ends everyone's access in one transaction, so nothing is written during the slow steps. Resolves
  * to the id of the company to erase, which the user document keeps for a rerun, or to undefined.
  */
 function closeOwnedCompany(firestore, uid) {
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const user = await transaction.get(firestore.doc(`users/${uid}`));
     const companyId = user.get('companyId');
     const company = companyId && (await transaction.get(firestore.doc(`companies/${companyId}`)));

@@ -3,6 +3,7 @@ const { parseInput } = require('../support/callable');
 const { joinCompany, withServerTime } = require('../support/documents');
 const { closeInvite, readMemberReferences } = require('./memberReferences');
 const { createTeamRefusal } = require('./refusals');
+const { runContendedTransaction } = require('../support/runContendedTransaction');
 
 const inputSchema = z.object({
   inviteId: z.string().regex(/^[\w-]{1,200}$/),
@@ -17,7 +18,7 @@ async function lookUpInvite(firestore, email) {
 }
 
 function joinInvitingCompany(firestore, { uid, email, inviteId, name, units }) {
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const [user, invite] = await transaction.getAll(
       firestore.doc(`users/${uid}`),
       firestore.doc(`invites/${inviteId}`),

@@ -62,7 +62,7 @@ function reserveInvite(firestore, company, { email, inviterName }) {
 }
 
 function recordDeliveryFailure(firestore, memberReference) {
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     // The invite may have been cancelled or accepted during the SMTP exchange.
     if (!(await transaction.get(memberReference)).exists) return;
     transaction.update(memberReference, withServerTime({ hasDeliveryFailed: true }));

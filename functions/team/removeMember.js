@@ -9,6 +9,7 @@ const {
   updateFieldGroups,
 } = require('./memberReferences');
 const { createTeamRefusal } = require('./refusals');
+const { runContendedTransaction } = require('../support/runContendedTransaction');
 
 const inputSchema = z.object({ memberId: z.string().regex(/^[\w-]{1,200}$/) });
 
@@ -33,7 +34,7 @@ function stopTimers(transaction, runningEntries) {
 function endMembership(memberReference, departureReason) {
   const { firestore } = memberReference;
   const company = memberReference.parent.parent;
-  return firestore.runTransaction(async (transaction) => {
+  return runContendedTransaction(firestore, async (transaction) => {
     const member = await transaction.get(memberReference);
     if (!member.exists) throw createTeamRefusal('memberNotFound');
     if (member.get('role') === 'owner') throw createTeamRefusal('ownerRemoval');
